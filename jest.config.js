@@ -1,0 +1,32 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+
+const ESM_PACKAGES = [
+  '(@|jest-)?react-native',
+  '@?expo',
+  '@gorhom',
+  '@shopify',
+  'approx-string-match',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: 'jest-expo/android',
+  testMatch: ['**/*.test.ts', '**/*.test.tsx'],
+  modulePathIgnorePatterns: ['<rootDir>/android', '<rootDir>/build'],
+  transform: {
+    ...androidPreset.transform,
+    // The tests run the same React Compiler output as the release bundle.
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'metro', platform: 'android', supportsReactCompiler: true },
+      },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^react-native-worklets$': 'react-native-worklets/src/mock',
+    '^react-native-reanimated/mock$': 'react-native-reanimated',
+  },
+};
