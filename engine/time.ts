@@ -1,0 +1,11 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Reads a monotonic clock, in milliseconds from an arbitrary origin. */
+export type ElapsedTimeReader = () => number;
+
+export function toIsoString(epochMs: number): string {
+  return new Date(epochMs).toISOString();
+}
