@@ -19,7 +19,12 @@ module.exports = {
     '\\.[jt]sx?$': [
       'babel-jest',
       {
-        caller: { name: 'metro', bundler: 'metro', platform: 'android', supportsReactCompiler: true },
+        caller: {
+          name: 'metro',
+          bundler: 'metro',
+          platform: 'android',
+          supportsReactCompiler: true,
+        },
       },
     ],
   },

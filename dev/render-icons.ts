@@ -10,7 +10,8 @@ const CSS_BY_FILE_NAME = {
   'icon.png': 'body { background: #55684A } svg { scale: 1.45 }',
   'icon-foreground.png': '',
   'icon-monochrome.png': 'path { fill: #000 }',
-  'splash.png': 'svg { background: radial-gradient(closest-side, #55684A 68%, #0000 68.3%); scale: 1.45 }',
+  'splash.png':
+    'svg { background: radial-gradient(closest-side, #55684A 68%, #0000 68.3%); scale: 1.45 }',
 };
 
 async function renderIcons() {
