@@ -7,6 +7,12 @@ const FIRST_SURROGATE = 0xd800;
 /** Stands for every astral character that the trigger lacks, so it matches nothing. */
 const FOREIGN_UNIT = '\uDFFF';
 
+// approx-string-match runs a second search for each window that ties for the best, which takes
+// seconds on a long repetitive text. Searching in chunks bounds the number of ties. Windows far
+// below the threshold tie much more often, so scoring takes the smaller step.
+const MATCH_CHUNK_STEP = 1024;
+const SCORE_CHUNK_STEP = 64;
+
 export interface FuzzyMatcher {
   /** Whether `getScore(text)` reaches the threshold. It is much faster than `getScore`. */
   isMatch(text: FuzzyText): boolean;
@@ -16,7 +22,13 @@ export interface FuzzyMatcher {
 
 export interface FuzzyText {
   value: string;
-  codePointCount: number;
+  /** `maskSurrogates(value)` */
+  maskedValue: string;
+}
+
+/** Encodes `text` for every trigger that has no astral character. */
+export function maskSurrogates(text: string): string {
+  return text.replace(SURROGATES, FOREIGN_UNIT);
 }
 
 /** `trigger` is normalized and not empty. `threshold` is a percentage of at least 50. */
@@ -25,10 +37,10 @@ export function createFuzzyMatcher(trigger: string, threshold: number): FuzzyMat
   const pattern = encodeSurrogates(trigger);
   const maxWindowErrors = Math.floor((pattern.length * (100 - threshold)) / 100);
   const pieces = splitEvenly(pattern, maxWindowErrors + 1);
-  const hasSurrogates = pattern !== trigger;
+  const hasSurrogates = trigger.search(SURROGATES) !== -1;
 
-  const encodeText = ({ value, codePointCount }: FuzzyText) =>
-    !hasSurrogates && codePointCount === value.length ? value : encodeSurrogates(value);
+  const encodeText = ({ value, maskedValue }: FuzzyText) =>
+    hasSurrogates ? encodeSurrogates(value) : maskedValue;
   const isLong = (text: string) => text.length > 2 * pattern.length;
 
   const getWholeScore = (text: string) =>
@@ -40,15 +52,14 @@ export function createFuzzyMatcher(trigger: string, threshold: number): FuzzyMat
       // The whole of a long text scores below 50, so only a window can reach the threshold.
       if (!isLong(text)) return getWholeScore(text) >= threshold;
       const candidates = extractCandidates(text, pieces, pattern.length, maxWindowErrors);
-      return (
-        candidates !== '' && searchApproximately(candidates, pattern, maxWindowErrors).length > 0
+      return splitIntoChunks(candidates, MATCH_CHUNK_STEP, pattern.length + maxWindowErrors).some(
+        (chunk) => searchApproximately(chunk, pattern, maxWindowErrors).length > 0,
       );
     },
     getScore(fuzzyText) {
       const text = encodeText(fuzzyText);
       if (!isLong(text)) return getWholeScore(text);
-      const [bestWindow] = searchApproximately(text, pattern, pattern.length);
-      const windowScore = toPercent(bestWindow?.errors ?? pattern.length, pattern.length);
+      const windowScore = toPercent(findMinWindowErrors(text, pattern), pattern.length);
       return Math.max(windowScore, getWholeScore(text));
     },
   };
@@ -56,6 +67,24 @@ export function createFuzzyMatcher(trigger: string, threshold: number): FuzzyMat
 
 function toPercent(errorCount: number, length: number): number {
   return Math.floor((100 * (length - errorCount)) / length);
+}
+
+function findMinWindowErrors(text: string, pattern: string): number {
+  let minErrors = pattern.length;
+  for (const chunk of splitIntoChunks(text, SCORE_CHUNK_STEP, 2 * pattern.length)) {
+    if (minErrors === 0) break;
+    minErrors = searchApproximately(chunk, pattern, minErrors - 1)[0]?.errors ?? minErrors;
+  }
+  return minErrors;
+}
+
+/** Every substring of `text` of at most `windowLength` units lies within one of the chunks. */
+function splitIntoChunks(text: string, step: number, windowLength: number): string[] {
+  const chunks: string[] = [];
+  for (let index = 0; index < text.length; index += step) {
+    chunks.push(text.slice(Math.max(0, index - windowLength), index + step));
+  }
+  return chunks;
 }
 
 /** Both libraries count UTF-16 units, so each astral character is mapped to a single unit. */

@@ -1,3 +1,4 @@
+import { REGEX_TIMEOUT_MS } from '../limits';
 import { type RuleDraft, isPlainTextMatch, supportsWholeWord } from '../model/rule';
 import type { ElapsedTimeReader } from '../time';
 import { createFuzzyMatcher } from './fuzzy';
@@ -64,7 +65,11 @@ function compileRegexRule(rule: RuleDraft): Matcher {
 
   const options = getNormalizationOptions(rule);
   const matchRegex = createRegexMatcher(pattern, !rule.caseSensitive);
-  return (message, getElapsedMs) => matchRegex(message.getForm(options), getElapsedMs);
+  return (message, getElapsedMs) => {
+    // Normalizing a long message counts against the deadline too.
+    const deadline = getElapsedMs() + REGEX_TIMEOUT_MS;
+    return matchRegex(message.getForm(options), () => getElapsedMs() >= deadline);
+  };
 }
 
 function compilePlainTextRule(rule: RuleDraft): Matcher {

@@ -1,6 +1,6 @@
 import { MAX_MESSAGE_LENGTH } from '../limits';
 import { countCodePoints } from '../text';
-import type { FuzzyText } from './fuzzy';
+import { type FuzzyText, maskSurrogates } from './fuzzy';
 import { type NormalizationOptions, normalizeText } from './normalize';
 import { type RegexText, foldCase } from './regex/prefilter';
 
@@ -25,7 +25,7 @@ export function createMessageText(text: string): MessageText {
 
   function createForm(options: NormalizationOptions): NormalizedText {
     const value = normalizeText(text, options);
-    return { value, foldedValue: foldCase(value), codePointCount: countCodePoints(value) };
+    return { value, foldedValue: foldCase(value), maskedValue: maskSurrogates(value) };
   }
 
   return {

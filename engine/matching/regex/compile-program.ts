@@ -1,9 +1,7 @@
 import { type AST, visitRegExpAST } from '@eslint-community/regexpp';
 
 import { type RegexFlags, createCharacterTest, isCharacterNode } from './character-test';
-import type { Branch, Instruction, Loop, Program } from './program';
-
-const MATCH: Instruction = { kind: 'match' };
+import { type Branch, type Instruction, type Loop, MATCH, type Program } from './program';
 
 interface Context {
   /** True inside a lookbehind, which reads the text from right to left. */
@@ -12,13 +10,17 @@ interface Context {
   isLeading: boolean;
   /** True if only optional elements follow the node in the whole pattern. */
   isTrailing: boolean;
+  /** True inside a counted loop, up to the nearest lookaround. */
+  isInLoop: boolean;
 }
 
 export function compileProgram(ast: AST.Pattern, flags: RegexFlags): Program {
   // Only a group that a backreference names needs registers: one each for its start and its end.
   const capturedGroups = findReferencedGroups(ast);
   const getCaptureRegister = (group: AST.CapturingGroup) => 2 * capturedGroups.indexOf(group);
+  const hasBackreferences = capturedGroups.length > 0;
   let registerCount = 2 * capturedGroups.length;
+  let memoCount = 0;
 
   function compileAlternatives(
     alternatives: AST.Alternative[],
@@ -33,7 +35,7 @@ export function compileProgram(ast: AST.Pattern, flags: RegexFlags): Program {
   function compileSequence(elements: AST.Element[], next: Instruction, context: Context) {
     const compileAt = (continuation: Instruction, element: AST.Element, index: number) =>
       compileElement(element, continuation, {
-        isBackward: context.isBackward,
+        ...context,
         isLeading: context.isLeading && elements.slice(0, index).every(isOptional),
         isTrailing: context.isTrailing && elements.slice(index + 1).every(isOptional),
       });
@@ -73,8 +75,9 @@ export function compileProgram(ast: AST.Pattern, flags: RegexFlags): Program {
     next: Instruction,
     context: Context,
   ): Instruction {
-    if (!capturedGroups.includes(node))
+    if (!capturedGroups.includes(node)) {
       return compileAlternatives(node.alternatives, next, context);
+    }
     const register = getCaptureRegister(node);
     const [entryOffset, exitOffset] = context.isBackward ? [1, 0] : [0, 1];
     const exit: Instruction = { kind: 'saveIndex', register: register + exitOffset, next };
@@ -84,7 +87,8 @@ export function compileProgram(ast: AST.Pattern, flags: RegexFlags): Program {
 
   function compileAssertion(node: AST.Assertion, next: Instruction): Instruction {
     if (node.kind === 'lookahead' || node.kind === 'lookbehind') {
-      const context = createInnerContext(node.kind === 'lookbehind');
+      const isBackward = node.kind === 'lookbehind';
+      const context = { isBackward, isLeading: false, isTrailing: false, isInLoop: false };
       const body = compileAlternatives(node.alternatives, MATCH, context);
       return { kind: 'lookaround', body, isNegated: node.negate, next };
     }
@@ -99,18 +103,26 @@ export function compileProgram(ast: AST.Pattern, flags: RegexFlags): Program {
     if (max === 0) return next;
     if (max === 1 && node.min === 1) return compileElement(node.element, next, context);
 
-    const innerContext = createInnerContext(context.isBackward);
+    const innerContext = { ...context, isLeading: false, isTrailing: false };
     return isCharacterNode(node.element) && node.min <= 1 && max === Infinity
       ? compileCharacterLoop(node, next, innerContext)
-      : compileCountedLoop(node, max, next, innerContext);
+      : compileCountedLoop(node, max, next, { ...innerContext, isInLoop: true });
   }
 
   /** `x*` and `x+` on one character need no iteration count and no empty-match check. */
   function compileCharacterLoop(node: AST.Quantifier, next: Instruction, context: Context) {
     const branch: Branch = { kind: 'branch', first: next, second: next };
-    const body = compileElement(node.element, branch, context);
+    // Without registers to read, the result from here on depends only on the text index. Recording
+    // it keeps `(?=.*a)(?=.*b)` and `a.*b.*c` linear.
+    const head = hasBackreferences || context.isInLoop ? branch : memoize(branch);
+    const body = compileElement(node.element, head, context);
     branch[node.greedy ? 'first' : 'second'] = body;
-    return node.min === 0 ? branch : body;
+    return node.min === 0 ? head : body;
+  }
+
+  function memoize(next: Instruction): Instruction {
+    const memoIndex = memoCount++;
+    return { kind: 'memo', memoIndex, onFailure: { kind: 'memoFailure', memoIndex }, next };
   }
 
   function compileCountedLoop(
@@ -145,16 +157,16 @@ export function compileProgram(ast: AST.Pattern, flags: RegexFlags): Program {
   }
 
   // A backreference depends on how much a quantifier consumed, so then none may be shortened.
-  const canShortenEnds = capturedGroups.length === 0;
-  const context = { isBackward: false, isLeading: canShortenEnds, isTrailing: canShortenEnds };
+  const context = {
+    isBackward: false,
+    isLeading: !hasBackreferences,
+    isTrailing: !hasBackreferences,
+    isInLoop: false,
+  };
   return {
     entry: compileAlternatives(ast.alternatives, MATCH, context),
     isUnicode: flags.isUnicode,
   };
-}
-
-function createInnerContext(isBackward: boolean): Context {
-  return { isBackward, isLeading: false, isTrailing: false };
 }
 
 /** Whether `node` compiles to nothing at an end of the pattern, like `.*` and `(.*)`. */

@@ -45,6 +45,8 @@ function parseInMode(source: string, isUnicode: boolean): ParsedPattern | Patter
     const ast = parser.parsePattern(source, 0, source.length, { unicode: isUnicode });
     return findUnsupportedNode(ast) ?? { ast, isUnicode };
   } catch (error) {
+    // The parser recurses, so thousands of nested groups overflow the stack.
+    if (error instanceof RangeError) return new PatternError(TOO_DEEP, 0);
     if (!(error instanceof RegExpSyntaxError)) throw error;
     return new PatternError(error.message.slice(error.message.lastIndexOf(': ') + 2), error.index);
   }

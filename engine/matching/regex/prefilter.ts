@@ -16,9 +16,10 @@ export interface RegexText {
 /** Returns false only if the pattern cannot match `text`. */
 export type Prefilter = (text: RegexText) => boolean;
 
-/** Bounds the time that a prefilter spends before the deadline is first checked. */
+// These bound the time that a prefilter spends before the deadline is first checked.
 const MAX_SCAN_COUNT = 12;
 const MAX_LITERAL_LENGTH = 16;
+const MAX_CLASS_SCAN_LENGTH = 4096;
 
 /** Maps the characters that match each other under the `i` flag to the same string. */
 export function foldCase(text: string): string {
@@ -51,7 +52,8 @@ export function createPrefilter(ast: AST.Pattern, flags: RegexFlags): Prefilter 
   function requireElement(node: AST.Element): Prefilter[] {
     if (isCharacterNode(node)) {
       const regex = createEquivalentRegex(node, flags);
-      return regex ? limitScans((text) => regex.test(text.value)) : [];
+      if (!regex) return [];
+      return limitScans(({ value }) => value.length > MAX_CLASS_SCAN_LENGTH || regex.test(value));
     }
     if (node.type === 'Quantifier') return node.min > 0 ? requireElement(node.element) : [];
     const isNegated = 'negate' in node && node.negate;

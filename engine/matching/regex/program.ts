@@ -4,6 +4,8 @@ import type { CharacterTest } from './character-test';
 export type Instruction =
   | { kind: 'character'; test: CharacterTest; isBackward: boolean; next: Instruction }
   | Branch
+  | { kind: 'memo'; memoIndex: number; onFailure: Instruction; next: Instruction }
+  | { kind: 'memoFailure'; memoIndex: number }
   | { kind: 'boundary'; boundary: Boundary; next: Instruction }
   | { kind: 'lookaround'; body: Instruction; isNegated: boolean; next: Instruction }
   | { kind: 'saveIndex'; register: number; next: Instruction }
@@ -14,6 +16,8 @@ export type Instruction =
   | { kind: 'match' };
 
 export type Boundary = 'start' | 'end' | 'word' | 'nonWord';
+
+export const MATCH: Instruction = { kind: 'match' };
 
 export interface Branch {
   kind: 'branch';

@@ -1,12 +1,10 @@
-import { REGEX_TIMEOUT_MS } from '../../limits';
-import type { ElapsedTimeReader } from '../../time';
 import { compileProgram } from './compile-program';
 import type { ParsedPattern } from './parse-pattern';
 import { type RegexText, createPrefilter } from './prefilter';
 import type { Program } from './program';
 import { type MatchStatus, runProgram } from './run-program';
 
-export type RegexMatcher = (text: RegexText, getElapsedMs: ElapsedTimeReader) => MatchStatus;
+export type RegexMatcher = (text: RegexText, isExpired: () => boolean) => MatchStatus;
 
 /**
  * JavaScript cannot interrupt a `RegExp`, so the owner's pattern runs in an interpreter with a
@@ -17,10 +15,9 @@ export function createRegexMatcher(pattern: ParsedPattern, ignoreCase: boolean):
   const canMatch = createPrefilter(pattern.ast, flags);
   let program: Program | undefined;
 
-  return (text, getElapsedMs) => {
-    const deadline = getElapsedMs() + REGEX_TIMEOUT_MS;
+  return (text, isExpired) => {
     if (!canMatch(text)) return 'noMatch';
     program ??= compileProgram(pattern.ast, flags);
-    return runProgram(program, text.value, () => getElapsedMs() >= deadline);
+    return runProgram(program, text.value, isExpired);
   };
 }

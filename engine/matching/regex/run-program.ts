@@ -1,10 +1,14 @@
 import { getCodePointBefore } from '../word-boundary';
 import { isWordCharacter } from './character-test';
-import type { Boundary, Instruction, Loop, Program } from './program';
+import { type Boundary, type Instruction, type Loop, MATCH, type Program } from './program';
 
 export type MatchStatus = 'match' | 'noMatch' | 'timeout';
 
 const STEPS_PER_DEADLINE_CHECK = 200;
+
+const MEMO_UNKNOWN = 0;
+const MEMO_MATCH = 1;
+const MEMO_FAILURE = 2;
 
 /** Searches `text` by backtracking over an explicit stack, until `isExpired` returns true. */
 export function runProgram(program: Program, text: string, isExpired: () => boolean): MatchStatus {
@@ -15,7 +19,13 @@ export function runProgram(program: Program, text: string, isExpired: () => bool
   // The alternatives not yet tried. Each has a text index and an undo log length in `choiceState`.
   const choices: Instruction[] = [];
   const choiceState: number[] = [];
+  const memos: Uint8Array[] = [];
   let stepsUntilCheck = STEPS_PER_DEADLINE_CHECK;
+
+  /** Returns the results of one `memo` instruction by text index. */
+  function getMemo(memoIndex: number): Uint8Array {
+    return (memos[memoIndex] ??= new Uint8Array(text.length + 1));
+  }
 
   function setRegister(register: number, value: number | undefined) {
     undoLog.push(register, registers[register]);
@@ -93,6 +103,22 @@ export function runProgram(program: Program, text: string, isExpired: () => bool
         case 'branch':
           pushChoice(instruction.second, index);
           instruction = instruction.first;
+          break;
+        case 'memo': {
+          const memo = getMemo(instruction.memoIndex);
+          if (memo[index] !== MEMO_UNKNOWN) {
+            instruction = memo[index] === MEMO_MATCH ? MATCH : null;
+            break;
+          }
+          // The entry stands if this path matches. Backtracking past it runs `onFailure`.
+          memo[index] = MEMO_MATCH;
+          pushChoice(instruction.onFailure, index);
+          instruction = instruction.next;
+          break;
+        }
+        case 'memoFailure':
+          getMemo(instruction.memoIndex)[index] = MEMO_FAILURE;
+          instruction = null;
           break;
         case 'boundary':
           instruction = isAtBoundary(instruction.boundary, index) ? instruction.next : null;
