@@ -9,48 +9,138 @@ export interface PatternProblem {
   index: number;
 }
 
-const INLINE_FLAGS = /\(\?[a-z-]+[):]/;
+interface Diagnosis {
+  advice: string;
+  index: number;
+}
 
-const ADVICE_BY_DETAIL: Record<string, string> = {
-  'Unterminated group':
-    'A bracket is still open. Close it with ), or type \\( for a plain bracket.',
-  "Unmatched ')'": 'This ) closes nothing. Remove it, or type \\) for a plain bracket.',
-  'Unterminated character class':
-    'A square bracket is still open. Close it with ], or type \\[ for a plain one.',
-  'Nothing to repeat':
-    'There is nothing before this to repeat. Put \\ in front of it to match the character itself.',
-  'Range out of order in character class': 'This range runs backwards. Write it like a-z or 0-9.',
-  'numbers out of order in {} quantifier': 'Put the smaller number first, like {2,5}.',
-  '\\ at end of pattern': 'A pattern can’t end with \\. Type \\\\ for a plain backslash.',
-  'Duplicate capture group name': 'Two groups have this name. Rename one of them.',
-  'Invalid named capture referenced': 'No group has this name.',
-  [TOO_DEEP]: `Brackets can be nested up to ${MAX_REGEX_DEPTH} deep.`,
+/** `stopIndex` is where the parser stopped, which is usually past the character at fault. */
+type Diagnoser = (pattern: string, stopIndex: number) => Diagnosis;
+
+const ESCAPES_AND_CLASSES = /\\[\s\S]|\[(?:\\[\s\S]|[^\\\]])*\]/g;
+const TRAILING_QUANTIFIER = /(?:[*+?]|\{[\d,]+\})\??$/;
+const INLINE_FLAGS = /^\(\?[a-z-]+[):]/;
+const NAMED_REFERENCES = /\\k<([^>]*)>/g;
+
+const DIAGNOSER_BY_DETAIL: Record<string, Diagnoser> = {
+  'Unterminated group': (pattern) => ({
+    advice: 'This ( is never closed. Close it with ), or type \\( for a plain bracket.',
+    index: findUnclosedGroup(pattern),
+  }),
+  "Unmatched ')'": (_, index) => ({
+    advice: 'This ) closes nothing. Remove it, or type \\) for a plain bracket.',
+    index,
+  }),
+  'Unterminated character class': (pattern) => ({
+    advice: 'This [ is never closed. Close it with ], or type \\[ for a plain square bracket.',
+    index: maskEscapesAndClasses(pattern).indexOf('['),
+  }),
+  'Range out of order in character class': (pattern, stopIndex) => ({
+    advice: 'This range runs backwards. Write it like a-z or 0-9, or type \\- for a plain dash.',
+    index: pattern.lastIndexOf('-', stopIndex - 2),
+  }),
+  'numbers out of order in {} quantifier': (pattern, stopIndex) => ({
+    advice: 'Put the smaller number first, like {2,5}.',
+    index: pattern.lastIndexOf('{', stopIndex - 1),
+  }),
+  'Duplicate capture group name': (pattern, stopIndex) => ({
+    advice: 'Two groups have this name. Rename one of them.',
+    index: pattern.lastIndexOf('(?<', stopIndex - 1),
+  }),
+  'Invalid capture group name': (pattern, stopIndex) => ({
+    advice: 'Name a group like (?<order>…), starting with a letter.',
+    index: pattern.lastIndexOf('(?<', stopIndex - 1),
+  }),
+  'Invalid named capture referenced': (pattern) => ({
+    advice: 'No group has this name.',
+    index: findUnknownReference(pattern),
+  }),
+  'Nothing to repeat': diagnoseQuantifier,
+  'Invalid group': diagnoseGroup,
+  'Invalid escape': diagnoseEscape,
+  '\\ at end of pattern': diagnoseEscape,
+  [TOO_DEEP]: (_, index) => ({
+    advice: `Brackets can be nested up to ${MAX_REGEX_DEPTH} deep.`,
+    index,
+  }),
 };
 
 /** Explains, in the owner's words, why `source` is not a valid pattern. Returns null if it is. */
 export function findPatternProblem(source: string): PatternProblem | null {
-  const normalizedResult = parsePattern(normalizeAppearance(source));
-  if (!(normalizedResult instanceof PatternError)) return null;
+  const pattern = normalizeAppearance(source);
+  const result = parsePattern(pattern);
+  if (!(result instanceof PatternError)) return null;
 
-  // Normalization shifts indexes, so the position comes from the text as typed.
-  const typedResult = parsePattern(source);
-  const error = typedResult instanceof PatternError ? typedResult : normalizedResult;
-  const { advice, index } = getAdvice(source, error);
+  const diagnosis = DIAGNOSER_BY_DETAIL[result.detail]?.(pattern, result.index) ?? {
+    advice: 'This part isn’t a valid pattern.',
+    index: result.index - 1,
+  };
+  const index = findSourceIndex(source, diagnosis.index);
   const position = countCodePoints(source.slice(0, index + 1));
-  return { message: `At character ${position}: ${advice}`, index };
+  return { message: `At character ${position}: ${diagnosis.advice}`, index };
 }
 
-function getAdvice(source: string, error: PatternError): { advice: string; index: number } {
-  if (source.startsWith('*')) {
-    return { advice: 'Type .* instead of * to match any text.', index: 0 };
+function diagnoseQuantifier(pattern: string, stopIndex: number): Diagnosis {
+  const index = pattern.slice(0, stopIndex).search(TRAILING_QUANTIFIER);
+  const character = pattern.charAt(index);
+  const advice =
+    character === '*'
+      ? 'Type .* instead of * to match any text, or \\* for a plain *.'
+      : `This ${character} has nothing to repeat. Type \\${character} for a plain ${character}.`;
+  return { advice, index };
+}
+
+function diagnoseGroup(pattern: string, stopIndex: number): Diagnosis {
+  const index = pattern.lastIndexOf('(', stopIndex);
+  return { advice: getGroupAdvice(pattern.slice(index)), index };
+}
+
+function getGroupAdvice(group: string): string {
+  if (group.startsWith('(?P<')) return 'Type (?< instead of (?P< to name a group.';
+  const [flags] = INLINE_FLAGS.exec(group) ?? [];
+  if (!flags) return 'A group can’t start like this. Type \\(\\? for a plain (?.';
+
+  const edit = flags.endsWith(':') ? `Type (?: instead of ${flags}` : `Remove ${flags}`;
+  if (flags.includes('i')) return `${edit} and use the “Case-sensitive” switch instead.`;
+  if (flags.includes('s')) return `${edit} and use [\\s\\S] instead of . to match line breaks too.`;
+  return `${edit} because patterns here take no flags.`;
+}
+
+function diagnoseEscape(pattern: string, stopIndex: number): Diagnosis {
+  const index = pattern.lastIndexOf('\\', stopIndex);
+  const advice =
+    index === pattern.length - 1
+      ? 'A pattern can’t end with \\. Type \\\\ for a plain backslash.'
+      : 'This \\ isn’t allowed here. Remove it, or type \\\\ for a plain backslash.';
+  return { advice, index };
+}
+
+/** Replaces the parts in which a bracket is a plain character, and keeps every index. */
+function maskEscapesAndClasses(pattern: string): string {
+  return pattern.replace(ESCAPES_AND_CLASSES, (part) => '_'.repeat(part.length));
+}
+
+function findUnclosedGroup(pattern: string): number {
+  const openIndexes: number[] = [];
+  for (const bracket of maskEscapesAndClasses(pattern).matchAll(/[()]/g)) {
+    if (bracket[0] === '(') openIndexes.push(bracket.index);
+    else openIndexes.pop();
   }
-  const inlineFlags = error.detail === 'Invalid group' ? INLINE_FLAGS.exec(source) : null;
-  if (inlineFlags) {
-    const advice = `Remove ${inlineFlags[0]} and use the “Case-sensitive” switch instead.`;
-    return { advice, index: inlineFlags.index };
+  return openIndexes.at(-1) ?? 0;
+}
+
+function findUnknownReference(pattern: string): number {
+  const references = [...pattern.matchAll(NAMED_REFERENCES)];
+  return references.find(([, name]) => !pattern.includes(`(?<${name}>`))?.index ?? 0;
+}
+
+/** Maps an index in `normalizeAppearance(source)` to the start of that character in `source`. */
+function findSourceIndex(source: string, normalizedIndex: number): number {
+  let index = 0;
+  for (const character of source) {
+    const endIndex = index + character.length;
+    if (normalizeAppearance(source.slice(0, endIndex)).length > normalizedIndex) break;
+    index = endIndex;
   }
-  return {
-    advice: ADVICE_BY_DETAIL[error.detail] ?? 'This part isn’t a valid pattern.',
-    index: Math.min(error.index, source.length - 1),
-  };
+  return index;
 }
