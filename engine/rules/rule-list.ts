@@ -35,6 +35,17 @@ export function renumberRules(rules: Rule[]): Rule[] {
   );
 }
 
+/** Renames each of `newRules` whose name is taken. */
+export function appendRules(rules: Rule[], newRules: Rule[]): Rule[] {
+  const takenNames = getTakenNames(rules);
+  const renamedRules = newRules.map((rule) => {
+    const name = createUniqueName(rule.name, takenNames);
+    takenNames.add(normalizeName(name));
+    return { ...rule, name };
+  });
+  return renumberRules([...rules, ...renamedRules]);
+}
+
 export function moveRule(rules: Rule[], ruleId: string, targetIndex: number): Rule[] {
   const movedRules = rules.filter((rule) => rule.id === ruleId);
   const otherRules = rules.filter((rule) => rule.id !== ruleId);
@@ -51,6 +62,11 @@ export function findCapacityError(rules: Rule[]): string | null {
     return 'Your rules would take more than 900 KB. Delete some, or shorten their replies.';
   }
   return null;
+}
+
+/** Returns `changedRules`, or `rules` if the change would pass a limit. */
+export function keepWithinCapacity(rules: Rule[], changedRules: Rule[]): Rule[] {
+  return findCapacityError(changedRules) ? rules : changedRules;
 }
 
 /** Returns `name`, or "name (2)" and so on. `takenNames` holds normalized names. */

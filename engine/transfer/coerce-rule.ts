@@ -8,7 +8,7 @@ const COERCION_BY_FIELD: Record<string, Coercion> = {
   trigger: toText,
   reply: toText,
   threshold: toNumber,
-  appScope: toListOf(toText),
+  appScope: toListOf(trimText),
   cooldownMin: toNumber,
   extraTriggers: toListOf(toText),
   conversationFilter: toRecordOf({
@@ -21,7 +21,7 @@ const COERCION_BY_FIELD: Record<string, Coercion> = {
     startTime: toTimeOfDay,
     endTime: toTimeOfDay,
   }),
-  expiresAt: (value) => (typeof value === 'string' ? value.trim() : value),
+  expiresAt: trimText,
 };
 
 /**
@@ -54,6 +54,10 @@ function toText(value: unknown): unknown {
   if (typeof value === 'string') return value.replaceAll('\r\n', '\n');
   // Other numbers have lost their spelling: 4.50 would be sent as "4.5".
   return Number.isSafeInteger(value) ? String(value) : value;
+}
+
+function trimText(value: unknown): unknown {
+  return typeof value === 'string' ? value.trim() : value;
 }
 
 function toNumber(value: unknown): unknown {

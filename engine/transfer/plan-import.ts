@@ -1,7 +1,9 @@
+import { MAX_NAME_LENGTH } from '../limits';
 import { normalizeName } from '../matching/normalize';
 import { type Rule, type RuleDraft, createRuleDraft } from '../model/rule';
 import { createUniqueName, getTakenNames } from '../rules/rule-list';
 import { cleanRuleDraft } from '../rules/validate-rule';
+import { truncateCodePoints } from '../text';
 import type { InvalidRule, RulesFile } from './rules-file';
 
 const COPY_SUFFIX = / \(\d+\)$/;
@@ -15,17 +17,19 @@ export interface ImportPlan {
 
 export function planImport(file: RulesFile, existingRules: Rule[]): ImportPlan {
   const takenNames = getTakenNames(existingRules);
+  const fingerprints = new Set(existingRules.map((rule) => getFingerprint(rule, rule.name)));
   // An earlier import of the same file may have renamed a rule to "Name (2)".
-  const fingerprints = new Set(
-    existingRules.flatMap((rule) =>
-      [rule.name, rule.name.replace(COPY_SUFFIX, '')].map((name) => getFingerprint(rule, name)),
-    ),
+  const copyFingerprints = new Set(
+    existingRules
+      .filter((rule) => COPY_SUFFIX.test(rule.name))
+      .map((rule) => getFingerprint(rule, getNamePrefix(rule.name.replace(COPY_SUFFIX, '')))),
   );
 
   const additions: ImportPlan['additions'] = [];
   for (const draft of file.drafts) {
     const fingerprint = getFingerprint(draft, draft.name);
-    if (fingerprints.has(fingerprint)) continue;
+    const copyFingerprint = getFingerprint(draft, getNamePrefix(draft.name));
+    if (fingerprints.has(fingerprint) || copyFingerprints.has(copyFingerprint)) continue;
     fingerprints.add(fingerprint);
 
     const name = createUniqueName(draft.name, takenNames);
@@ -34,6 +38,11 @@ export function planImport(file: RulesFile, existingRules: Rule[]): ImportPlan {
   }
   const duplicateCount = file.drafts.length - additions.length;
   return { additions, duplicateCount, invalidRules: file.invalidRules };
+}
+
+/** Returns the part of `name` that survives renaming, which shortens a long name for its suffix. */
+function getNamePrefix(name: string): string {
+  return truncateCodePoints(name, MAX_NAME_LENGTH - ' (1000)'.length);
 }
 
 /** Ignores `enabled`, so that an import cannot bring back a rule that the owner switched off. */

@@ -86,20 +86,26 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(json);
   } catch {
-    throw new RulesFileError(
-      /^[[{]/.test(json)
-        ? 'This file isn’t valid JSON. Look for a missing or extra comma, quote or bracket.'
-        : 'This isn’t an Awaynote rules file. Choose the JSON file that “Export rules” made.',
-    );
+    throw new RulesFileError(describeInvalidJson(json));
   }
+}
+
+function describeInvalidJson(text: string): string {
+  if (/^[[{]/.test(text)) {
+    return 'This file isn’t valid JSON. Look for a missing or extra comma, quote or bracket.';
+  }
+  return text.includes('"matchType"')
+    ? 'This file isn’t valid JSON. Remove the text before and after its outer brackets.'
+    : 'This isn’t an Awaynote rules file. Choose the JSON file that “Export rules” made.';
 }
 
 function extractItems(json: unknown): unknown[] {
   if (Array.isArray(json)) return json;
 
   const envelope = coerceEnvelope(json);
-  if (!isRecord(envelope) || (envelope.app ?? APP_ID) !== APP_ID) {
-    throw new RulesFileError('This isn’t an Awaynote rules file.');
+  if (!isRecord(envelope)) throw new RulesFileError('This isn’t an Awaynote rules file.');
+  if ((envelope.app ?? APP_ID) !== APP_ID) {
+    throw new RulesFileError('This isn’t an Awaynote rules file: its “app” isn’t “awaynote”.');
   }
   const version = envelope.version ?? FORMAT_VERSION;
   if (typeof version === 'number' && version > FORMAT_VERSION) {
