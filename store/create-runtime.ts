@@ -47,10 +47,7 @@ export function createRuntime(services: Services) {
       areSettingsTrusted(state) !== areSettingsTrusted(previousState);
     if (hasChanged) updateTile(state);
   });
-  services.tile.onToggle(async (masterOn) => {
-    await persistence.load(['settings']);
-    await actions.setMasterOn(masterOn);
-  });
+  services.tile.onToggle(actions.setMasterOn);
   services.listener.onNotification(createNotificationHandler(context));
 
   return { store, actions, services };

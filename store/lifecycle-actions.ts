@@ -1,5 +1,6 @@
 import { STORAGE_KEYS } from '@/engine/model/settings';
 
+import { deleteCachedFiles } from './cached-files';
 import { pruneData } from './prune';
 import type { StoreContext } from './store-context';
 
@@ -26,25 +27,16 @@ export function createLifecycleActions(context: StoreContext) {
   /** Reads the keys that failed to read, and writes the changes that failed to write. */
   async function retryStorage() {
     await persistence.load(STORAGE_KEYS);
-    await persistence.flush();
+    const pruning = pruneData(context);
+    store.setState({ isHydrated: true });
+    await Promise.all([pruning, persistence.flush()]);
   }
 
   /** Runs on launch and on each return to the foreground. */
   async function refresh() {
     refreshListenerStatus();
     await retryStorage();
-    const pruning = pruneData(context);
-    store.setState({ isHydrated: true });
-    await Promise.all([pruning, refreshInstalledApps()]);
-  }
-
-  function deleteCachedFiles() {
-    try {
-      services.fileTransfer.deleteExportedFiles();
-      services.fileTransfer.deletePickedFiles();
-    } catch {
-      // The next launch tries again.
-    }
+    await refreshInstalledApps();
   }
 
   return {
@@ -55,12 +47,15 @@ export function createLifecycleActions(context: StoreContext) {
 
     /** Runs once per process when the first screen mounts. A share target may still read later. */
     launch() {
-      if (!store.getState().isHydrated) deleteCachedFiles();
+      if (!store.getState().isHydrated) deleteCachedFiles(services.fileTransfer);
       return refresh();
     },
 
+    /** Only `endOnboarding` replaces unreadable settings, because their defaults resume replies. */
     async discardUnreadableData() {
-      await Promise.all(store.getState().unreadableKeys.map(persistence.overwrite));
+      await retryStorage();
+      const keys = store.getState().unreadableKeys.filter((key) => key !== 'settings');
+      await Promise.all(keys.map(persistence.overwrite));
     },
 
     clearLog: () => persistence.remove(['log']),
@@ -68,7 +63,7 @@ export function createLifecycleActions(context: StoreContext) {
     deleteAllData() {
       context.deletionCount += 1;
       repostFilter.clear();
-      deleteCachedFiles();
+      deleteCachedFiles(services.fileTransfer);
       return persistence.remove(STORAGE_KEYS);
     },
   };

@@ -18,7 +18,10 @@ const DECISION_KEYS = ['settings', 'watchedApps', 'rules', 'cooldowns'] as const
 export function createNotificationHandler(context: StoreContext) {
   const enqueue = createSerialQueue();
   return (notification: IncomingNotification) =>
-    enqueue(() => handleNotification(context, notification));
+    enqueue(async () => {
+      await handleNotification(context, notification);
+      await pruneDataDaily(context);
+    });
 }
 
 async function handleNotification(context: StoreContext, notification: IncomingNotification) {
@@ -38,10 +41,9 @@ async function handleNotification(context: StoreContext, notification: IncomingN
   await Promise.all([
     decision.reason === null && countFiring(context, decision.rule.id),
     decision.reason !== null && kind === 'incoming' && advanceMark(context, notification),
-    appendToLog(context, notification, decision),
+    appendToLog(context, notification, decision, isWatched),
     discoverApp(context, notification.packageName),
   ]);
-  await pruneDataDaily(context);
 }
 
 function countFiring({ persistence, services }: StoreContext, ruleId: string) {
@@ -71,13 +73,14 @@ async function appendToLog(
   { persistence, services, store }: StoreContext,
   notification: IncomingNotification,
   decision: ReplyDecision,
+  wasWatched: boolean,
 ) {
   const { settings, watchedApps } = store.getState();
   if (settings.logRetentionDays === 0) return;
   const entry = createLogEntry(notification, decision, {
     id: services.createId(),
     now: services.clock.now(),
-    isWatched: isAppWatched(watchedApps, notification.packageName),
+    isWatched: wasWatched && isAppWatched(watchedApps, notification.packageName),
     storePreview: settings.storePreview,
   });
   await persistence.update('log', (log) => addLogEntry(log, entry));

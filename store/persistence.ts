@@ -69,12 +69,14 @@ export function createPersistence(store: StateStore, storage: KeyValueStorage) {
 
   function change<Key extends StorageKey>(key: Key, updater: Updater<Key>): boolean {
     if (!loadedKeys.has(key)) {
-      deferredChanges.set(key, [...(deferredChanges.get(key) ?? []), () => change(key, updater)]);
+      const changes = deferredChanges.get(key) ?? [];
+      changes.push(() => change(key, updater));
+      deferredChanges.set(key, changes);
     }
     const data: StoredData = store.getState();
     const value = updater(data[key]);
     if (isSameValue(data[key], value)) return false;
-    if (loadedKeys.has(key)) dirtyKeys.add(key);
+    dirtyKeys.add(key);
     store.setState({ [key]: value });
     return true;
   }
@@ -132,7 +134,7 @@ export function createPersistence(store: StateStore, storage: KeyValueStorage) {
     if (hasWriteFailed !== store.getState().hasWriteFailed) store.setState({ hasWriteFailed });
   }
 
-  /** Returns false if a write failed. The key then stays dirty for the next `writeChanges`. */
+  /** Returns false if a change is not stored. `key` then stays dirty for the next `writeChanges`. */
   async function writeKey(key: StorageKey): Promise<boolean> {
     const corruptText = corruptTextByKey.get(key);
     if (corruptText !== undefined) {
@@ -141,14 +143,17 @@ export function createPersistence(store: StateStore, storage: KeyValueStorage) {
     }
     // A value that is written before its key's pending removal would be removed too.
     if (!dirtyKeys.has(key) || pendingRemovals.has(key)) return true;
+    if (!loadedKeys.has(key)) return !store.getState().unreadableKeys.includes(key);
 
     dirtyKeys.delete(key);
     const isWritten = await succeeds(storage.setItem(key, JSON.stringify(store.getState()[key])));
-    if (!isWritten) dirtyKeys.add(key);
+    if (!isWritten && !pendingRemovals.has(key)) dirtyKeys.add(key);
     return isWritten;
   }
 
-  return { load, update, remove, removeCorruptCopy, overwrite, flush };
+  const isLoaded = (key: StorageKey) => loadedKeys.has(key);
+
+  return { isLoaded, load, update, remove, removeCorruptCopy, overwrite, flush };
 }
 
 function getCorruptCopyKey(key: StorageKey): string {

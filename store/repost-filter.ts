@@ -9,7 +9,7 @@ import {
 export type RepostFilter = ReturnType<typeof createRepostFilter>;
 
 /** Own messages, echoes and implausibly dated messages are `other`: they advance no timestamp. */
-export type MessageKind = 'repost' | 'incoming' | 'other';
+type MessageKind = 'repost' | 'incoming' | 'other';
 
 /**
  * Remembers the newest message of each conversation. It lives in memory only, because its keys hold
@@ -17,8 +17,6 @@ export type MessageKind = 'repost' | 'incoming' | 'other';
  */
 export function createRepostFilter() {
   const newestSentAtByConversation = new Map<string, number>();
-  // An unmarked echo can be reposted after the echo window, when it would pass for a new message.
-  const echoSentAtByConversation = new Map<string, number>();
 
   /** Classifies `notification` and remembers it, so a second call for it returns `repost`. */
   function register(
@@ -35,30 +33,20 @@ export function createRepostFilter() {
     if (seenTimes.some((time) => time !== undefined && sentAt <= time && !isFarAhead(time, now))) {
       return 'repost';
     }
-    if (notification.isSelf || isFarAhead(sentAt, now)) return 'other';
-    if (isEcho(marks, notification, now)) {
-      echoSentAtByConversation.set(conversationKey, sentAt);
+    if (notification.isSelf || isFarAhead(sentAt, now) || isEcho(marks, notification, now)) {
       return 'other';
     }
-    if (echoSentAtByConversation.get(conversationKey) === sentAt) return 'repost';
     newestSentAtByConversation.set(conversationKey, sentAt);
     return 'incoming';
   }
 
   function prune(now: number) {
-    for (const timeByConversation of [newestSentAtByConversation, echoSentAtByConversation]) {
-      for (const [conversationKey, time] of timeByConversation) {
-        if (!isWithinDay(time, now)) timeByConversation.delete(conversationKey);
-      }
+    for (const [conversationKey, sentAt] of newestSentAtByConversation) {
+      if (!isWithinDay(sentAt, now)) newestSentAtByConversation.delete(conversationKey);
     }
   }
 
-  function clear() {
-    newestSentAtByConversation.clear();
-    echoSentAtByConversation.clear();
-  }
-
-  return { register, prune, clear };
+  return { register, prune, clear: () => newestSentAtByConversation.clear() };
 }
 
 function isFarAhead(time: number, now: number): boolean {

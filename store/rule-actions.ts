@@ -1,6 +1,13 @@
-import { forgetOnceRule } from '@/engine/decision/reply-history';
+import { filterOnceRuleIds } from '@/engine/decision/reply-history';
 import { type Rule, type RuleDraft, createRuleDraft } from '@/engine/model/rule';
-import { createRule, findCapacityError, moveRule, renumberRules } from '@/engine/rules/rule-list';
+import {
+  appendRules,
+  createRule,
+  findCapacityError,
+  keepWithinCapacity,
+  moveRule,
+  renumberRules,
+} from '@/engine/rules/rule-list';
 import { type RuleErrors, cleanRuleDraft, validateRule } from '@/engine/rules/validate-rule';
 import { toIsoString } from '@/engine/time';
 
@@ -16,12 +23,12 @@ export function createRuleActions({ store, services, persistence }: StoreContext
     rules.map((rule) => (rule.id === ruleId ? { ...rule, ...fields } : rule));
 
   const resetReplyOnce = (ruleId: string) =>
-    persistence.update('cooldowns', (marks) => forgetOnceRule(marks, ruleId));
+    persistence.update('cooldowns', (marks) => filterOnceRuleIds(marks, (id) => id !== ruleId));
 
   return {
     resetReplyOnce,
 
-    /** Changes only the editable fields of the rule `ruleId`. Without one, appends a new rule. */
+    /** Changes only the editable fields of the rule `ruleId`. If there is none, appends a rule. */
     saveRule(rawDraft: RuleDraft, ruleId?: string): SaveResult {
       const { rules } = store.getState();
       const otherNames = rules.filter((rule) => rule.id !== ruleId).map((rule) => rule.name);
@@ -31,13 +38,14 @@ export function createRuleActions({ store, services, persistence }: StoreContext
       const draft = createRuleDraft(cleanRuleDraft(rawDraft));
       const now = services.clock.now();
       const id = ruleId ?? services.createId();
-      const updater = ruleId
-        ? changeRule(ruleId, { ...draft, updatedAt: toIsoString(now) })
-        : (current: Rule[]) => renumberRules([...current, createRule(draft, id, now)]);
+      const updater = rules.some((rule) => rule.id === id)
+        ? changeRule(id, { ...draft, updatedAt: toIsoString(now) })
+        : (current: Rule[]) => appendRules(current, [createRule(draft, id, now)]);
 
       const message = findCapacityError(updater(rules));
       if (message) return { status: 'full', message };
-      void persistence.update('rules', updater);
+      // If `rules` is unreadable, the change is applied again to a list of unknown size.
+      void persistence.update('rules', (current) => keepWithinCapacity(current, updater(current)));
       return { status: 'saved', ruleId: id };
     },
 

@@ -1,9 +1,16 @@
 import { type ReplyDecision, decideReply } from '@/engine/decision/decide-reply';
-import { createMark, findMark, putMark } from '@/engine/decision/reply-history';
+import { createMark, findMark, putMark, revertMark } from '@/engine/decision/reply-history';
 import type { IncomingNotification } from '@/engine/model/incoming-notification';
+import { MINUTE_MS } from '@/engine/time';
 
 import type { AppState } from './app-state';
 import type { StoreContext } from './store-context';
+
+/**
+ * The CPU can be suspended while the mark is being written. The echo window and the cooldown count
+ * from the mark's time, so after a longer delay the decision is made again.
+ */
+const MAX_SEND_DELAY_MS = MINUTE_MS;
 
 /** Decides on `notification`, sends at most one reply, and returns what happened. */
 export async function decideAndReply(
@@ -28,12 +35,11 @@ export async function decideAndReply(
 
   const restorePreviousMark = () =>
     persistence.update('cooldowns', (marks) =>
-      marks.flatMap((other) =>
-        other.conversationKey === mark.conversationKey ? (previousMark ?? []) : other,
-      ),
+      revertMark(marks, mark.conversationKey, previousMark),
     );
 
-  if (hasConfigurationChanged(state, store.getState())) {
+  const isDelayed = Math.abs(services.clock.now() - now) > MAX_SEND_DELAY_MS;
+  if (isDelayed || hasConfigurationChanged(state, store.getState())) {
     await restorePreviousMark();
     return decideAndReply(context, notification);
   }
@@ -47,6 +53,7 @@ export async function decideAndReply(
 }
 
 function isBasedOnUnreadableData(decision: ReplyDecision, { unreadableKeys }: AppState): boolean {
+  if (decision.reason === 'notWatched') return unreadableKeys.includes('watchedApps');
   if (decision.reason === 'noMatch') return unreadableKeys.includes('rules');
   return decision.reason === null && unreadableKeys.some((key) => key !== 'log');
 }

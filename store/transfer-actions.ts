@@ -1,9 +1,15 @@
 import { MAX_IMPORT_BYTES } from '@/engine/limits';
 import type { Rule } from '@/engine/model/rule';
-import { createRule, findCapacityError, renumberRules } from '@/engine/rules/rule-list';
+import {
+  appendRules,
+  createRule,
+  findCapacityError,
+  keepWithinCapacity,
+} from '@/engine/rules/rule-list';
 import { type ImportPlan, planImport } from '@/engine/transfer/plan-import';
 import { RulesFileError, parseRulesFile, serializeRules } from '@/engine/transfer/rules-file';
 
+import { tryToDelete } from './cached-files';
 import type { StoreContext } from './store-context';
 
 const EXPORT_FILE_NAME = 'awaynote-rules.json';
@@ -18,7 +24,7 @@ export function createTransferActions({ store, services, persistence }: StoreCon
 
   function createAppender({ additions }: ImportPlan) {
     const newRules = additions.map(({ draft }) => createRule(draft, createId(), clock.now()));
-    return (rules: Rule[]) => renumberRules([...rules, ...newRules]);
+    return (rules: Rule[]) => appendRules(rules, newRules);
   }
 
   async function readPickedText(): Promise<string | null> {
@@ -30,7 +36,7 @@ export function createTransferActions({ store, services, persistence }: StoreCon
       }
       return await file.readText();
     } finally {
-      fileTransfer.deletePickedFiles();
+      tryToDelete(() => fileTransfer.deletePickedFiles());
     }
   }
 
@@ -60,7 +66,8 @@ export function createTransferActions({ store, services, persistence }: StoreCon
     /** Appends the rules of `plan`, except those that an earlier call has already added. */
     applyImport(plan: ImportPlan) {
       const file = { drafts: plan.additions.map(({ draft }) => draft), invalidRules: [] };
-      return persistence.update('rules', createAppender(planImport(file, store.getState().rules)));
+      const append = createAppender(planImport(file, store.getState().rules));
+      return persistence.update('rules', (rules) => keepWithinCapacity(rules, append(rules)));
     },
   };
 }

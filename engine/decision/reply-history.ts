@@ -30,10 +30,16 @@ export function isWithinDay(time: number, now: number): boolean {
   return Math.abs(now - time) <= DAY_MS;
 }
 
-/** The echo can carry another title, such as "You", so every conversation is searched. */
+/**
+ * The echo can carry another title, such as "You", so every conversation is searched. Its `sentAt`
+ * identifies an echo that is reposted after the echo window.
+ */
 export function isEcho(marks: CooldownMark[], notification: IncomingNotification, now: number) {
-  return findRepliesByKey(marks, notification.key, now, ECHO_WINDOW_MS).some(
-    (reply) => reply.text === normalizeReply(notification.text),
+  const sentAt = getSentAt(notification);
+  return findRepliesByKey(marks, notification.key).some(
+    ({ at, text }) =>
+      (isRecent(at, now, ECHO_WINDOW_MS) || Math.abs(sentAt - at) < ECHO_WINDOW_MS) &&
+      text === normalizeReply(notification.text),
   );
 }
 
@@ -44,9 +50,12 @@ export function isInCooldown(
   now: number,
 ): boolean {
   const mark = findMark(marks, notification);
-  if (mark && isRecent(Date.parse(mark.lastReplyAt), now, rule.cooldownMin * MINUTE_MS))
+  if (mark && isRecent(Date.parse(mark.lastReplyAt), now, rule.cooldownMin * MINUTE_MS)) {
     return true;
-  return findRepliesByKey(marks, notification.key, now, SAME_KEY_GUARD_MS).length > 0;
+  }
+  return findRepliesByKey(marks, notification.key).some(({ at }) =>
+    isRecent(at, now, SAME_KEY_GUARD_MS),
+  );
 }
 
 export function isRateLimited(mark: CooldownMark | undefined, now: number): boolean {
@@ -84,11 +93,28 @@ export function limitMarks(marks: CooldownMark[]): CooldownMark[] {
   return evictToFit(marks, { maxCount: Infinity, maxBytes: MAX_STORED_BYTES }, () => marks);
 }
 
-export function forgetOnceRule(marks: CooldownMark[], ruleId: string): CooldownMark[] {
+/** Undoes `putMark` for a reply that was not sent. A `replyOnce` reset since then stays in effect. */
+export function revertMark(
+  marks: CooldownMark[],
+  conversationKey: string,
+  previousMark: CooldownMark | undefined,
+): CooldownMark[] {
+  return marks.flatMap((mark) => {
+    if (mark.conversationKey !== conversationKey) return mark;
+    return filterOnceRuleIds(previousMark ? [previousMark] : [], (id) =>
+      mark.onceRuleIds.includes(id),
+    );
+  });
+}
+
+export function filterOnceRuleIds(
+  marks: CooldownMark[],
+  shouldKeep: (ruleId: string) => boolean,
+): CooldownMark[] {
   return marks.map((mark) =>
-    mark.onceRuleIds.includes(ruleId)
-      ? { ...mark, onceRuleIds: mark.onceRuleIds.filter((id) => id !== ruleId) }
-      : mark,
+    mark.onceRuleIds.every(shouldKeep)
+      ? mark
+      : { ...mark, onceRuleIds: mark.onceRuleIds.filter(shouldKeep) },
   );
 }
 
@@ -112,11 +138,9 @@ function getRepliesOfLastHour(mark: CooldownMark | undefined, now: number): Rece
   return (mark?.recentReplies ?? []).filter((reply) => isRecent(reply.at, now, HOUR_MS));
 }
 
-function findRepliesByKey(marks: CooldownMark[], key: string, now: number, windowMs: number) {
+function findRepliesByKey(marks: CooldownMark[], key: string): RecentReply[] {
   return marks.flatMap((mark) =>
-    mark.recentReplies.filter(
-      (reply) => reply.notificationKey === key && isRecent(reply.at, now, windowMs),
-    ),
+    mark.recentReplies.filter((reply) => reply.notificationKey === key),
   );
 }
 
