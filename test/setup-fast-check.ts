@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 // A fixed seed keeps CI reproducible. For a long run: PROPERTY_RUNS=10000 PROPERTY_SEED=7 npm test
 fc.configureGlobal({
