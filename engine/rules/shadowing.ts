@@ -3,7 +3,7 @@ import { getNormalizationOptions, getNormalizedTriggers, matchRule } from '../ma
 import { createMessageText, getFormIndex } from '../matching/message-text';
 import { type Rule, supportsWholeWord } from '../model/rule';
 
-const resultsByRuleList = new WeakMap<Rule[], Map<Rule, Rule | null>>();
+const resultsByRuleList = new WeakMap<Rule[], WeakMap<Rule, Rule | null>>();
 const triggersByRule = new WeakMap<Rule, string[]>();
 
 /**
@@ -11,7 +11,7 @@ const triggersByRule = new WeakMap<Rule, string[]>();
  * answer. It returns null whenever that cannot be proved. `rules` is in `position` order.
  */
 export function findShadowingRule(rules: Rule[], rule: Rule): Rule | null {
-  const results = resultsByRuleList.get(rules) ?? new Map<Rule, Rule | null>();
+  const results = resultsByRuleList.get(rules) ?? new WeakMap<Rule, Rule | null>();
   resultsByRuleList.set(rules, results);
 
   let result = results.get(rule);
@@ -102,8 +102,13 @@ function isMatchInherited(earlier: Rule, later: Rule): boolean {
 function matchesTrigger(earlier: Rule, trigger: string): boolean {
   const isCandidate =
     earlier.matchType === 'fuzzy' || getTriggers(earlier).some((own) => trigger.includes(own));
+  if (!isCandidate) return false;
+
+  const message = createMessageText(trigger);
+  // Normalizing twice can compose an accent that dropped punctuation had separated from its letter.
+  if (message.getForm(earlier).value !== trigger) return false;
   // `earlier` is never a regex here, so the clock is never read.
-  return isCandidate && matchRule(earlier, createMessageText(trigger), () => 0) === 'match';
+  return matchRule(earlier, message, () => 0) === 'match';
 }
 
 function getTriggers(rule: Rule): string[] {
