@@ -12,6 +12,7 @@ const ESM_PACKAGES = [
 module.exports = {
   preset: 'jest-expo/android',
   testMatch: ['**/*.test.ts', '**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup-fast-check.ts'],
   modulePathIgnorePatterns: ['<rootDir>/android', '<rootDir>/build'],
   transform: {
     ...androidPreset.transform,

@@ -1,0 +1,1 @@
+export { AppsStep as default } from '@/components/onboarding/apps-step';

@@ -1,0 +1,1 @@
+export { RuleStep as default } from '@/components/onboarding/rule-step';

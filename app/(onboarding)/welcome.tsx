@@ -1,0 +1,1 @@
+export { AccessStep as default } from '@/components/onboarding/access-step';

@@ -1,0 +1,1 @@
+export { ExcludedChatsScreen as default } from '@/components/settings/excluded-chats-screen';

@@ -1,0 +1,1 @@
+export { TryMessageScreen as default } from '@/components/try-message/try-message-screen';

@@ -1,0 +1,103 @@
+import { useState } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { RowGroup } from '@/components/ui/card';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { Icon } from '@/components/ui/icon';
+import { ListRow, SwitchRow } from '@/components/ui/list-row';
+import { Select } from '@/components/ui/select';
+import { LOG_RETENTION_DAYS, type LogRetentionDays } from '@/engine/model/settings';
+import { useActions, useAppState } from '@/hooks/use-runtime';
+
+const formatRetention = (days: LogRetentionDays) => (days === 0 ? 'Off' : `${days} days`);
+const RETENTION_OPTIONS = LOG_RETENTION_DAYS.map((value) => ({
+  value,
+  label: formatRetention(value),
+}));
+
+export function LogSettings() {
+  return (
+    <RowGroup>
+      <RetentionRow />
+      <PreviewRow />
+    </RowGroup>
+  );
+}
+
+function RetentionRow() {
+  const { setLogRetention } = useActions();
+  const days = useAppState((state) => state.settings.logRetentionDays);
+  const [shorterDays, setShorterDays] = useState<LogRetentionDays | null>(null);
+  const isTurningOff = shorterDays === 0;
+
+  const value = (
+    <View style={styles.value}>
+      <AppText variant="smallStrong">{formatRetention(days)}</AppText>
+      <Icon name="arrow-drop-down" color="text" />
+    </View>
+  );
+  return (
+    <>
+      <Select
+        label="Keep the log for, up to 2,000 events"
+        options={RETENTION_OPTIONS}
+        selectedValue={shorterDays ?? days}
+        onSelect={(newDays) =>
+          newDays < days ? setShorterDays(newDays) : setLogRetention(newDays)
+        }
+      >
+        <ListRow
+          icon="history"
+          title="Keep for"
+          subtitle="Up to 2,000 events or 900 KB"
+          trailing={value}
+        />
+      </Select>
+      {shorterDays !== null && (
+        <ConfirmDialog
+          title={isTurningOff ? 'Turn the log off?' : `Keep only ${shorterDays} days?`}
+          message={
+            isTurningOff
+              ? 'Everything in Activity is erased, and nothing new is recorded.'
+              : 'Older entries in Activity are erased.'
+          }
+          confirmLabel={isTurningOff ? 'Turn off' : 'Erase older'}
+          onConfirm={() => setLogRetention(shorterDays)}
+          onClose={() => setShorterDays(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function PreviewRow() {
+  const { setStorePreview } = useActions();
+  const storePreview = useAppState((state) => state.settings.storePreview);
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <SwitchRow
+        icon="visibility"
+        title="Store message preview"
+        subtitle="The first 80 characters"
+        value={storePreview}
+        onChange={(isOn) => (isOn ? setStorePreview(true) : setIsConfirming(true))}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Stop storing previews?"
+          message="The message text already in Activity is erased too."
+          confirmLabel="Erase previews"
+          onConfirm={() => setStorePreview(false)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flexDirection: 'row', alignItems: 'center' },
+});

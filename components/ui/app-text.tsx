@@ -1,0 +1,14 @@
+import { Text, type TextProps } from 'react-native';
+
+import { type ColorRole, TYPOGRAPHY, type TextVariant } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+}
+
+export function AppText({ variant = 'body', color = 'text', style, ...props }: AppTextProps) {
+  const colors = useColors();
+  return <Text {...props} style={[TYPOGRAPHY[variant], { color: colors[color] }, style]} />;
+}
