@@ -98,7 +98,7 @@ export function ChatPanel({ phone }: { phone: SimulatedPhone }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { width: 380, maxWidth: '100%', height: 720, padding: SPACING.xl, borderRadius: 28 },
+  panel: { width: 420, maxWidth: '100%', height: 720, padding: SPACING.xl, borderRadius: 28 },
   chat: { flex: 1 },
   reversed: { flexDirection: 'column-reverse' },
   messages: { gap: SPACING.sm },

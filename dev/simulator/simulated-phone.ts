@@ -81,6 +81,11 @@ export class SimulatedPhone {
     this.fakes.listener.connectionEvents.emit();
   }
 
+  /** Resolves when every message and tile tap so far has been handled. */
+  waitUntilIdle() {
+    return this.enqueue(async () => {});
+  }
+
   tapTile() {
     return this.enqueue(() => this.fakes.tile.tap());
   }

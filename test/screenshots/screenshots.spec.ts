@@ -1,0 +1,48 @@
+import { test } from '@/test/e2e/fixtures';
+
+import { TOURS } from './tours';
+
+const OUTPUT_DIRECTORY = 'build/screenshots';
+const ANIMATION_MS = 900;
+
+const VARIANTS = [
+  { name: 'light', colorScheme: 'light', width: 390, fontScale: 1 },
+  { name: 'dark', colorScheme: 'dark', width: 390, fontScale: 1 },
+  { name: 'large-text', colorScheme: 'light', width: 320, fontScale: 2 },
+] as const;
+
+/** Imitates Android's font scale, which a browser does not have. It runs in the app's iframe. */
+function scaleFonts(fontScale: number) {
+  const scaleElement = (element: HTMLElement) => {
+    const { fontSize, lineHeight, fontFamily } = element.style;
+    const isFixedSize =
+      fontFamily.includes('material') || element.matches('[aria-hidden] > :only-child');
+    if (!fontSize || isFixedSize || element.style.getPropertyPriority('font-size')) return;
+    const scale = element.closest('[role=tab]') ? Math.min(fontScale, 1.5) : fontScale;
+    element.style.setProperty('font-size', `${parseFloat(fontSize) * scale}px`, 'important');
+    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+  };
+  if (window.parent === window || fontScale === 1) return;
+  const observer = new MutationObserver(() =>
+    document.querySelectorAll<HTMLElement>('[dir], input, textarea').forEach(scaleElement),
+  );
+  observer.observe(document, { childList: true, subtree: true });
+}
+
+for (const { name: variant, colorScheme, width, fontScale } of VARIANTS) {
+  test.describe(variant, () => {
+    test.use({ colorScheme, viewport: { width, height: 844 }, deviceScaleFactor: 2 });
+
+    for (const [tourName, tour] of Object.entries(TOURS)) {
+      test(tourName, async ({ preview, page }) => {
+        await page.addInitScript(scaleFonts, fontScale);
+        await preview.start(tour);
+        await tour.visit(preview, async (stateName) => {
+          await page.waitForTimeout(ANIMATION_MS);
+          const path = `${OUTPUT_DIRECTORY}/${variant}/${tourName}-${stateName}.png`;
+          await page.getByTestId('phone').screenshot({ path });
+        });
+      });
+    }
+  });
+}
