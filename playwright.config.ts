@@ -15,7 +15,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots' },
-    { name: 'timing', testDir: 'benchmarks/screens' },
   ],
   use: {
     baseURL: `http://localhost:${PORT}`,

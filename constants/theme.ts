@@ -93,3 +93,6 @@ export const TYPOGRAPHY = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** Titles are already large. Past these scales, a word such as "Awaynote" is wider than 320 dp allows. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.5, title: 1.5 };

@@ -2,6 +2,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { StepList } from '@/components/ui/step-list';
+import { SPACING } from '@/constants/theme';
 import { useSystemSettings } from '@/hooks/use-system-settings';
 
 const STEPS = [
@@ -21,7 +22,12 @@ export function RestrictedSettingsHelp() {
         Android calls this a “restricted setting” for apps that didn’t come from an app store.
       </AppText>
       <StepList steps={STEPS} />
-      <Button variant="tonal" label="Open App info" onPress={openAppInfo} />
+      <Button
+        variant="tonal"
+        label="Open App info"
+        onPress={openAppInfo}
+        style={{ marginTop: SPACING.xs }}
+      />
     </Card>
   );
 }

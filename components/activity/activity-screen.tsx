@@ -35,8 +35,8 @@ export function ActivityScreen() {
       return (
         <EmptyState
           icon="filter-list"
-          title="Nothing like that"
-          message="No message in the log has this outcome."
+          title="Nothing with this outcome"
+          message="The log has other entries that this filter hides."
         >
           <Button variant="tonal" label="Show all outcomes" onPress={() => setOutcome(null)} />
         </EmptyState>

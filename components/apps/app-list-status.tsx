@@ -26,7 +26,7 @@ export function AppListStatus() {
       ) : (
         <View style={styles.loading}>
           <ActivityIndicator aria-hidden color={colors.primary} />
-          <AppText variant="small" color="textSecondary">
+          <AppText variant="small" color="textSecondary" style={styles.text}>
             Looking for your apps…
           </AppText>
         </View>
@@ -37,5 +37,6 @@ export function AppListStatus() {
 
 const styles = StyleSheet.create({
   container: { paddingTop: SPACING.xl },
+  text: { textAlign: 'center' },
   loading: { alignItems: 'center', gap: SPACING.sm },
 });

@@ -30,6 +30,7 @@ export function AppPicker() {
     <>
       {!isSearching && knownApps.length === 0 && (
         <EmptyState
+          isCompact
           icon="apps"
           title="No apps yet"
           message="Receive a message in an app, then it will appear here."
@@ -37,6 +38,7 @@ export function AppPicker() {
       )}
       {isSearching && !hasRows && installedApps && (
         <EmptyState
+          isCompact
           icon="search-off"
           title="No app found"
           message="Check the spelling, or search by package name."

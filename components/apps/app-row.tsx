@@ -15,6 +15,7 @@ export function AppRow({ packageName }: { packageName: string }) {
       leading={<AppAvatar packageName={packageName} />}
       title={label}
       subtitle={isMissing ? `Not installed · ${packageName}` : packageName}
+      subtitleVariant="label"
       value={isWatched}
       onChange={(watched) => setAppWatched({ packageName, label }, watched)}
     />

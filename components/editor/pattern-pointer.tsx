@@ -2,7 +2,9 @@ import { StyleSheet, Text } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
+import { MAX_TRIGGER_LENGTH } from '@/engine/limits';
 import { findPatternProblem } from '@/engine/rules/pattern-errors';
+import { countCodePoints } from '@/engine/text';
 import { useColors } from '@/hooks/use-colors';
 
 const CONTEXT_LENGTH = 14;
@@ -10,7 +12,8 @@ const CONTEXT_LENGTH = 14;
 /** Repeats the part of `pattern` around its error, with the offending character highlighted. */
 export function PatternPointer({ pattern }: { pattern: string }) {
   const colors = useColors();
-  const problem = findPatternProblem(pattern);
+  const problem =
+    countCodePoints(pattern) > MAX_TRIGGER_LENGTH ? null : findPatternProblem(pattern);
   if (!problem) return null;
 
   const before = Array.from(pattern.slice(0, problem.index));
@@ -32,5 +35,5 @@ export function PatternPointer({ pattern }: { pattern: string }) {
 }
 
 const styles = StyleSheet.create({
-  excerpt: { fontFamily: 'monospace', paddingHorizontal: SPACING.xs },
+  excerpt: { flexShrink: 1, fontFamily: 'monospace', paddingHorizontal: SPACING.xs },
 });

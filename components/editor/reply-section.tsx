@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Chip, ChipRow } from '@/components/ui/chip';
+import { Chip } from '@/components/ui/chip';
 import { TextField } from '@/components/ui/text-field';
 import { PLACEHOLDERS, type Placeholder } from '@/engine/decision/placeholders';
 import { MAX_REPLY_LENGTH } from '@/engine/limits';
@@ -26,31 +26,28 @@ export function ReplySection({ draft, errors, onChange }: SectionProps) {
     setSelection({ start: cursorIndex, end: cursorIndex });
   }
 
+  const placeholderChips = PLACEHOLDERS.map((placeholder) => (
+    <Chip
+      key={placeholder}
+      icon="add"
+      label={LABEL_BY_PLACEHOLDER[placeholder]}
+      accessibilityLabel={`Insert ${LABEL_BY_PLACEHOLDER[placeholder].toLowerCase()}`}
+      onPress={() => insertPlaceholder(placeholder)}
+    />
+  ));
   return (
-    <>
-      <TextField
-        multiline
-        isLabelHidden
-        label="Reply text"
-        placeholder="What Awaynote answers"
-        value={reply}
-        onChangeText={(value) => onChange({ reply: value })}
-        onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}
-        error={errors.reply}
-        limit={MAX_REPLY_LENGTH}
-        trailing={<CopyButton label="Copy reply" text={reply} />}
-      />
-      <ChipRow>
-        {PLACEHOLDERS.map((placeholder) => (
-          <Chip
-            key={placeholder}
-            icon="add"
-            label={LABEL_BY_PLACEHOLDER[placeholder]}
-            accessibilityLabel={`Insert ${LABEL_BY_PLACEHOLDER[placeholder].toLowerCase()}`}
-            onPress={() => insertPlaceholder(placeholder)}
-          />
-        ))}
-      </ChipRow>
-    </>
+    <TextField
+      multiline
+      isLabelHidden
+      label="Reply text"
+      placeholder="What Awaynote answers"
+      value={reply}
+      onChangeText={(value) => onChange({ reply: value })}
+      onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}
+      error={errors.reply}
+      limit={MAX_REPLY_LENGTH}
+      trailing={<CopyButton label="Copy reply" text={reply} />}
+      accessory={placeholderChips}
+    />
   );
 }

@@ -1,20 +1,21 @@
 import { useState } from 'react';
 
-import { WEEKDAY_NAMES } from '@/components/format/rule';
 import { formatTime, parseTimeOfDay, toTimeOfDay } from '@/components/format/time';
 import { OFFICE_HOURS } from '@/components/templates/templates';
 import { AppText } from '@/components/ui/app-text';
-import { Chip, ChipRow, ChoiceChips } from '@/components/ui/chip';
+import { Chip, ChipRow, type Choice, ChoiceChips } from '@/components/ui/chip';
 import { ControlRow } from '@/components/ui/collapsible';
 import { ErrorText } from '@/components/ui/section-text';
 import type { Schedule } from '@/engine/model/rule';
 import { useServices } from '@/hooks/use-runtime';
 import { useTime } from '@/hooks/use-time';
 
-const MODE_OPTIONS: { value: Schedule['mode'] | null; label: string }[] = [
+import { WeekdayPicker } from './weekday-picker';
+
+const MODE_OPTIONS: Choice<Schedule['mode'] | null>[] = [
   { value: null, label: 'Any time' },
-  { value: 'inside', label: 'During these hours' },
-  { value: 'outside', label: 'Outside these hours' },
+  { value: 'inside', label: 'During', accessibilityLabel: 'During these hours' },
+  { value: 'outside', label: 'Outside', accessibilityLabel: 'Outside these hours' },
 ];
 
 interface ScheduleFieldProps {
@@ -47,31 +48,12 @@ export function ScheduleField({ schedule, onChange, error }: ScheduleFieldProps)
 function HoursControls({ schedule, onChange, error }: ScheduleFieldProps & { schedule: Schedule }) {
   const { weekdays, startTime, endTime } = schedule;
 
-  function toggleWeekday(weekday: number) {
-    const otherDays = weekdays.filter((other) => other !== weekday);
-    onChange({
-      ...schedule,
-      weekdays: weekdays.includes(weekday) ? otherDays : [...weekdays, weekday].sort(),
-    });
-  }
-
   return (
     <>
-      <AppText variant="smallStrong" color="textSecondary">
-        Days and hours
-      </AppText>
-      <ChipRow>
-        {WEEKDAY_NAMES.map((name, index) => (
-          <Chip
-            key={name}
-            role="checkbox"
-            label={name.slice(0, 3)}
-            accessibilityLabel={name}
-            isSelected={weekdays.includes(index + 1)}
-            onPress={() => toggleWeekday(index + 1)}
-          />
-        ))}
-      </ChipRow>
+      <WeekdayPicker
+        weekdays={weekdays}
+        onChange={(value) => onChange({ ...schedule, weekdays: value })}
+      />
       {error !== undefined && <ErrorText>{error}</ErrorText>}
       <ChipRow>
         <TimeChip

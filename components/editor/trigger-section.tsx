@@ -42,21 +42,19 @@ export function TriggerSection({ draft, errors, onChange }: SectionProps) {
         </View>
       </Select>
       {matchType !== 'all' && (
-        <View>
-          <TextField
-            isLabelHidden
-            label="Trigger text"
-            placeholder={isRegex ? 'A pattern, like order \\d+' : 'A word or phrase'}
-            value={trigger}
-            onChangeText={(value) => onChange({ trigger: value })}
-            error={errors.trigger}
-            limit={MAX_TRIGGER_LENGTH}
-            autoCapitalize="none"
-            autoCorrect={!isRegex}
-            trailing={<CopyButton label="Copy trigger" text={trigger} />}
-          />
-          {isRegex && errors.trigger !== undefined && <PatternPointer pattern={trigger} />}
-        </View>
+        <TextField
+          isLabelHidden
+          label="Trigger text"
+          placeholder={isRegex ? 'A pattern, like order \\d+' : 'A word or phrase'}
+          value={trigger}
+          onChangeText={(value) => onChange({ trigger: value })}
+          error={errors.trigger}
+          limit={MAX_TRIGGER_LENGTH}
+          autoCapitalize="none"
+          autoCorrect={!isRegex}
+          trailing={<CopyButton label="Copy trigger" text={trigger} />}
+          accessory={isRegex && <PatternPointer pattern={trigger} />}
+        />
       )}
       {matchType === 'fuzzy' && (
         <View>
@@ -87,7 +85,7 @@ export function TriggerSection({ draft, errors, onChange }: SectionProps) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.md },
+  section: { gap: SPACING.md, marginBottom: -SPACING.md },
   fill: { flex: 1 },
   select: {
     flexDirection: 'row',
@@ -105,5 +103,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.xs,
   },
-  slider: { height: MIN_TOUCH_SIZE, marginTop: -SPACING.xs, marginBottom: -SPACING.lg },
+  slider: { height: MIN_TOUCH_SIZE, marginTop: -SPACING.xs },
 });

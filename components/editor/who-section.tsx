@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { describeFilter } from '@/components/format/rule';
 import { AppText } from '@/components/ui/app-text';
-import { Chip, ChipRow, ChoiceChips } from '@/components/ui/chip';
+import { Chip, ChipRow, type Choice, ChoiceChips } from '@/components/ui/chip';
 import { Collapsible, ControlRow, type Expansion } from '@/components/ui/collapsible';
 import { normalizeName } from '@/engine/matching/normalize';
 import type { LogEntry } from '@/engine/model/log-entry';
@@ -13,10 +13,10 @@ import type { SectionProps } from './section-props';
 import { TextListField } from './text-list-field';
 
 const MAX_SUGGESTION_COUNT = 8;
-const MODE_OPTIONS: { value: ConversationFilter['mode'] | null; label: string }[] = [
+const MODE_OPTIONS: Choice<ConversationFilter['mode'] | null>[] = [
   { value: null, label: 'Everyone' },
-  { value: 'allowlist', label: 'Only these chats' },
-  { value: 'denylist', label: 'Everyone except' },
+  { value: 'allowlist', label: 'Only these', accessibilityLabel: 'Only these chats' },
+  { value: 'denylist', label: 'Except', accessibilityLabel: 'Everyone except' },
 ];
 
 export function WhoSection({ draft, errors, onChange, ...expansion }: SectionProps & Expansion) {

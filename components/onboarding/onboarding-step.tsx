@@ -29,7 +29,7 @@ export function OnboardingStep(props: OnboardingStepProps) {
   return (
     <View style={styles.page}>
       <View style={[styles.topShape, { backgroundColor: colors.secondaryContainer }]} />
-      <View style={[styles.sideShape, { backgroundColor: colors.surface }]} />
+      {hero && <View style={[styles.sideShape, { backgroundColor: colors.primaryContainer }]} />}
       <SafeAreaView style={styles.page}>
         <View style={styles.topBar}>
           <View
@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     width: 250,
     height: 230,
     borderRadius: 115,
+    opacity: 0.45,
   },
   topBar: {
     flexDirection: 'row',

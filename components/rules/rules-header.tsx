@@ -46,7 +46,7 @@ export function RulesHeader() {
       )}
       {isSortedView && (
         <AppText variant="caption" color="textSecondary" style={styles.hint}>
-          Rules still answer in manual order. Switch to it to drag them.
+          Drag to reorder works only in manual order, which still decides which rule answers first.
         </AppText>
       )}
     </View>

@@ -40,6 +40,7 @@ export function RulesScreen() {
   const emptyState = (
     <>
       <EmptyState
+        isCompact
         icon="reply"
         title="No rules yet"
         message="A rule says which messages to answer, and what to say."

@@ -15,6 +15,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps) {
       contentContainerStyle={styles.center}
     >
       <EmptyState
+        isCompact
         icon="priority-high"
         title="Something went wrong"
         message="This screen couldn’t be shown. Your saved rules and settings haven’t changed."

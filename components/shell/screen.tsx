@@ -54,7 +54,7 @@ export function StackScreen(props: ScreenProps & { footer?: ReactNode }) {
       >
         <View style={styles.stackHeader}>
           <IconButton icon="arrow-back" label="Back" color="text" onPress={goBack} />
-          <AppText role="heading" variant="title" style={styles.fill}>
+          <AppText role="heading" variant="title" style={styles.stackTitle}>
             {title}
           </AppText>
           {actions}
@@ -73,14 +73,18 @@ const styles = StyleSheet.create({
   tabHeader: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     minHeight: 64,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
   tabTitle: { flexGrow: 1, paddingStart: SPACING.xs },
+  stackTitle: { flexGrow: 1 },
   stackHeader: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: SPACING.xs,
     minHeight: 64,

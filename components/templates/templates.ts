@@ -23,7 +23,7 @@ export const TEMPLATES: Template[] = [
   {
     id: 'driving',
     name: 'Driving',
-    description: 'Answers everyone while it’s switched on',
+    description: 'Answers everyone while it’s on',
     icon: 'directions-car',
     createFields: () => ({
       matchType: 'all',
@@ -46,7 +46,7 @@ export const TEMPLATES: Template[] = [
   {
     id: 'out-of-hours',
     name: 'Out of hours',
-    description: 'Answers on evenings and weekends',
+    description: 'Evenings and weekends',
     icon: 'bedtime',
     createFields: () => ({
       matchType: 'all',
@@ -58,7 +58,7 @@ export const TEMPLATES: Template[] = [
   {
     id: 'holiday',
     name: 'On holiday',
-    description: 'Tells each person once, until you’re back',
+    description: 'Once per person, for a week',
     icon: 'beach-access',
     createFields: (now) => ({
       matchType: 'all',
@@ -70,7 +70,7 @@ export const TEMPLATES: Template[] = [
   {
     id: 'moved',
     name: 'Moved to another app',
-    description: 'Tells each person once that you’ve left',
+    description: 'Tells each person once',
     icon: 'exit-to-app',
     createFields: () => ({
       matchType: 'all',
@@ -81,7 +81,7 @@ export const TEMPLATES: Template[] = [
   {
     id: 'prices',
     name: 'Prices and opening hours',
-    description: 'Answers the questions a shop gets most',
+    description: 'A shop’s usual questions',
     icon: 'storefront',
     createFields: () => ({
       matchType: 'contains',

@@ -59,6 +59,7 @@ export function TryMessageScreen() {
         <Exchange trial={trial} />
       ) : (
         <EmptyState
+          isCompact
           icon="science"
           title="What would it say?"
           message="Type a message below to run it past all your rules. Nothing is sent or saved."

@@ -1,6 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 
-import { type ColorRole, TYPOGRAPHY, type TextVariant } from '@/constants/theme';
+import { type ColorRole, MAX_FONT_SCALES, TYPOGRAPHY, type TextVariant } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 interface AppTextProps extends TextProps {
@@ -10,5 +10,11 @@ interface AppTextProps extends TextProps {
 
 export function AppText({ variant = 'body', color = 'text', style, ...props }: AppTextProps) {
   const colors = useColors();
-  return <Text {...props} style={[TYPOGRAPHY[variant], { color: colors[color] }, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      {...props}
+      style={[TYPOGRAPHY[variant], { color: colors[color] }, style]}
+    />
+  );
 }

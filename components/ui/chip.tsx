@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { type Colors, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 import { AppText } from './app-text';
@@ -23,9 +23,6 @@ export function Chip(props: ChipProps) {
   const { label, onPress, accessibilityLabel, icon, hasMenu, role = 'button', isSelected } = props;
   const colors = useColors();
   const foreground = isSelected ? 'onPrimary' : 'text';
-  const pillColors = isSelected
-    ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { borderColor: colors.outline };
   return (
     <ScalingPressable
       role={role}
@@ -34,7 +31,7 @@ export function Chip(props: ChipProps) {
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.pill, pillColors]}>
+      <View style={[styles.pill, getSelectionColors(colors, isSelected)]}>
         {icon && <Icon name={icon} size={18} color={foreground} />}
         <AppText variant="smallStrong" color={foreground} style={styles.label}>
           {label}
@@ -45,12 +42,24 @@ export function Chip(props: ChipProps) {
   );
 }
 
+export function getSelectionColors(colors: Colors, isSelected = false) {
+  return isSelected
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { borderColor: colors.outline };
+}
+
 export function ChipRow({ children }: PropsWithChildren) {
   return <View style={styles.row}>{children}</View>;
 }
 
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  accessibilityLabel?: string;
+}
+
 interface ChoiceChipsProps<Value> {
-  options: { value: Value; label: string }[];
+  options: Choice<Value>[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
 }
@@ -58,11 +67,12 @@ interface ChoiceChipsProps<Value> {
 export function ChoiceChips<Value>({ options, selectedValue, onSelect }: ChoiceChipsProps<Value>) {
   return (
     <View role="radiogroup" style={styles.row}>
-      {options.map(({ value, label }) => (
+      {options.map(({ value, label, accessibilityLabel }) => (
         <Chip
           key={label}
           role="radio"
           label={label}
+          accessibilityLabel={accessibilityLabel}
           isSelected={value === selectedValue}
           onPress={() => onSelect(value)}
         />
@@ -85,7 +95,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xs,
     minHeight: 36,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 11,
     paddingVertical: SPACING.xs,
     borderWidth: 1,
     borderRadius: RADIUS.lg,

@@ -13,13 +13,15 @@ interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
   title: string;
   message: string;
+  /** Set where other content shares the screen. */
+  isCompact?: boolean;
 }
 
-export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+export function EmptyState({ icon, title, message, isCompact, children }: EmptyStateProps) {
   const colors = useColors();
   const incomingColors = { backgroundColor: colors.surfaceRaised, borderColor: colors.divider };
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compact]}>
       <View style={styles.illustration}>
         <View style={[styles.shape, { backgroundColor: colors.secondaryContainer }]} />
         <View style={[styles.bubble, styles.incoming, incomingColors]}>
@@ -41,7 +43,8 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.xxl },
+  container: { alignItems: 'center', gap: SPACING.sm, paddingTop: 96 },
+  compact: { paddingTop: SPACING.xl },
   illustration: { alignItems: 'center', width: 172, height: 132, marginBottom: SPACING.xs },
   shape: {
     width: 140,

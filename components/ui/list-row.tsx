@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { type PressableProps, StyleSheet, View } from 'react-native';
 
-import { SPACING, type Tone } from '@/constants/theme';
+import { SPACING, type TextVariant, type Tone } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { Icon, type IconName, IconTile } from './icon';
@@ -12,6 +12,7 @@ import { SwitchTrack } from './switch';
 interface RowContentProps {
   title: string;
   subtitle?: string;
+  subtitleVariant?: TextVariant;
   icon?: IconName;
   tone?: Tone;
   leading?: ReactNode;
@@ -60,7 +61,8 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps) {
   );
 }
 
-function RowContent({ title, subtitle, icon, tone, leading, trailing }: RowContentProps) {
+function RowContent(props: RowContentProps) {
+  const { title, subtitle, subtitleVariant = 'caption', icon, tone, leading, trailing } = props;
   return (
     <>
       {icon ? <IconTile name={icon} tone={tone} /> : leading}
@@ -69,7 +71,7 @@ function RowContent({ title, subtitle, icon, tone, leading, trailing }: RowConte
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant={subtitleVariant} color="textSecondary">
             {subtitle}
           </AppText>
         ) : null}

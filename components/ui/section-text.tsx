@@ -31,5 +31,5 @@ export function ErrorText({ children }: { children: string }) {
 const styles = StyleSheet.create({
   label: { paddingTop: SPACING.xl, paddingBottom: SPACING.md, paddingHorizontal: SPACING.xs },
   footnote: { paddingVertical: SPACING.md, paddingHorizontal: SPACING.xs },
-  error: { flexShrink: 1, paddingHorizontal: SPACING.xs },
+  error: { paddingHorizontal: SPACING.xs },
 });

@@ -41,7 +41,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
           >
             {title && (
-              <AppText role="heading" variant="title" style={styles.title}>
+              <AppText role="heading" variant="title">
                 {title}
               </AppText>
             )}
@@ -54,9 +54,11 @@ export function Sheet({ title, onClose, children }: SheetProps) {
 }
 
 function Backdrop(props: BottomSheetBackdropProps) {
+  const colors = useColors();
   return (
     <BottomSheetBackdrop
       {...props}
+      style={[props.style, { backgroundColor: colors.scrim }]}
       accessibilityLabel="Close"
       accessibilityHint="Closes the sheet"
       appearsOnIndex={0}
@@ -70,5 +72,4 @@ const styles = StyleSheet.create({
   background: { borderTopLeftRadius: RADIUS.xl, borderTopRightRadius: RADIUS.xl },
   handle: { width: 36 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
-  title: { paddingHorizontal: SPACING.xs },
 });

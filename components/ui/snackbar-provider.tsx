@@ -1,7 +1,8 @@
 import { type PropsWithChildren, useEffect, useState } from 'react';
 
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
+import { usePathname } from 'expo-router';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RAISED_SHADOW, SPACING } from '@/constants/theme';
@@ -12,11 +13,11 @@ import { Card } from './card';
 
 const DURATION_MS = 4000;
 
-/** Clears the tab bar and the floating button. */
-const BOTTOM_OFFSET = 164;
+/** Clears the tab bar or a screen's footer. On the Rules tab it also clears the floating button. */
+const BOTTOM_OFFSET = 96;
+const RULES_TAB_BOTTOM_OFFSET = 164;
 
 export function SnackbarProvider({ children }: PropsWithChildren) {
-  const insets = useSafeAreaInsets();
   // An object, so that showing the same message again restarts the timeout.
   const [snackbar, setSnackbar] = useState<{ message: string } | null>(null);
 
@@ -30,26 +31,30 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
   return (
     <SnackbarContext value={(message) => setSnackbar({ message })}>
       {children}
-      {snackbar && (
-        <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-          <Card color="text" style={styles.snackbar}>
-            <AppText variant="small" color="background">
-              {snackbar.message}
-            </AppText>
-          </Card>
-        </View>
-      )}
+      {snackbar && <Snackbar message={snackbar.message} />}
     </SnackbarContext>
   );
 }
 
+function Snackbar({ message }: { message: string }) {
+  const insets = useSafeAreaInsets();
+  const offset = usePathname() === '/' ? RULES_TAB_BOTTOM_OFFSET : BOTTOM_OFFSET;
+  return (
+    <Card color="text" style={[styles.snackbar, { bottom: insets.bottom + offset }]}>
+      <AppText variant="small" color="background">
+        {message}
+      </AppText>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
-  container: {
+  snackbar: {
     position: 'absolute',
     left: SPACING.lg,
     right: SPACING.lg,
-    alignItems: 'center',
+    paddingVertical: 14,
+    boxShadow: RAISED_SHADOW,
     pointerEvents: 'none',
   },
-  snackbar: { paddingVertical: SPACING.md, boxShadow: RAISED_SHADOW },
 });

@@ -19,10 +19,12 @@ interface TextFieldProps extends TextInputProps {
   limit?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Shown beside the counter. */
+  accessory?: ReactNode;
 }
 
 export function TextField(props: TextFieldProps) {
-  const { label, isLabelHidden, error, limit, leading, trailing, ...inputProps } = props;
+  const { label, isLabelHidden, error, limit, leading, trailing, accessory, ...inputProps } = props;
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const idleBorderColor = isFocused ? colors.primary : colors.outline;
@@ -54,19 +56,18 @@ export function TextField(props: TextFieldProps) {
         />
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {(error !== undefined || limit !== undefined) && (
+      {error !== undefined && <ErrorText>{error}</ErrorText>}
+      {limit !== undefined && (
         <View style={styles.footer}>
-          {error !== undefined && <ErrorText>{error}</ErrorText>}
-          {limit !== undefined && (
-            <AppText
-              aria-label={`${length} of ${limit} characters`}
-              variant="caption"
-              color={length > limit ? 'error' : 'textSecondary'}
-              style={[styles.counter, styles.inset]}
-            >
-              {length} / {limit}
-            </AppText>
-          )}
+          {accessory}
+          <AppText
+            aria-label={`${length} of ${limit} characters`}
+            variant="caption"
+            color={length > limit ? 'error' : 'textSecondary'}
+            style={[styles.counter, styles.inset]}
+          >
+            {length} / {limit}
+          </AppText>
         </View>
       )}
     </View>
@@ -87,7 +88,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 14,
   },
-  multiline: { minHeight: 96, maxHeight: 200, verticalAlign: 'top' },
-  footer: { flexDirection: 'row', gap: SPACING.sm },
-  counter: { flexShrink: 0, marginStart: 'auto' },
+  multiline: { minHeight: 76, maxHeight: 200, verticalAlign: 'top' },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  counter: { marginStart: 'auto' },
 });

@@ -4,6 +4,7 @@ import { TOURS } from './tours';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const ANIMATION_MS = 900;
+const HIDE_REFRESH_INDICATOR = '.__expo_fast_refresh { display: none !important }';
 
 const VARIANTS = [
   { name: 'light', colorScheme: 'light', width: 390, fontScale: 1 },
@@ -14,11 +15,14 @@ const VARIANTS = [
 /** Imitates Android's font scale, which a browser does not have. It runs in the app's iframe. */
 function scaleFonts(fontScale: number) {
   const scaleElement = (element: HTMLElement) => {
-    const { fontSize, lineHeight, fontFamily } = element.style;
+    const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
     const isFixedSize =
       fontFamily.includes('material') || element.matches('[aria-hidden] > :only-child');
-    if (!fontSize || isFixedSize || element.style.getPropertyPriority('font-size')) return;
-    const scale = element.closest('[role=tab]') ? Math.min(fontScale, 1.5) : fontScale;
+    const isScaled = element.style.getPropertyPriority('font-size') !== '';
+    if (isFixedSize || isScaled || element.matches('span')) return;
+    // Titles and tab labels set `maxFontSizeMultiplier`.
+    const isCapped = parseFloat(fontSize) >= 22 || element.closest('[role=tab]') !== null;
+    const scale = isCapped ? Math.min(fontScale, 1.5) : fontScale;
     element.style.setProperty('font-size', `${parseFloat(fontSize) * scale}px`, 'important');
     element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
   };
@@ -40,7 +44,7 @@ for (const { name: variant, colorScheme, width, fontScale } of VARIANTS) {
         await tour.visit(preview, async (stateName) => {
           await page.waitForTimeout(ANIMATION_MS);
           const path = `${OUTPUT_DIRECTORY}/${variant}/${tourName}-${stateName}.png`;
-          await page.getByTestId('phone').screenshot({ path });
+          await page.getByTestId('phone').screenshot({ path, style: HIDE_REFRESH_INDICATOR });
         });
       });
     }

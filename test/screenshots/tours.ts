@@ -166,9 +166,9 @@ export const TOURS: Record<string, Tour> = {
       await preview.openTab('Activity');
       await capture('list');
       for (const [name, title] of Object.entries({
-        'no-match': /^Leo/,
         replied: /^Mira/,
         failed: /^Noor/,
+        'no-match': /^Leo/,
       })) {
         await preview.tap(title);
         await capture(name);
