@@ -49,7 +49,6 @@ export interface FileTransfer {
   /** Resolves to null if the owner cancels. */
   pickFile(): Promise<PickedFile | null>;
   deleteExportedFiles(): void;
-  deletePickedFiles(): void;
 }
 
 export interface Clock {

@@ -1,6 +1,5 @@
 import { STORAGE_KEYS } from '@/engine/model/settings';
 
-import { deleteCachedFiles } from './cached-files';
 import { pruneData } from './prune';
 import type { StoreContext } from './store-context';
 
@@ -39,6 +38,14 @@ export function createLifecycleActions(context: StoreContext) {
     await refreshInstalledApps();
   }
 
+  function deleteExportedFiles() {
+    try {
+      services.fileTransfer.deleteExportedFiles();
+    } catch {
+      // A remaining cache file must not fail the action. The next launch deletes it.
+    }
+  }
+
   return {
     refreshListenerStatus,
     refreshInstalledApps,
@@ -47,7 +54,7 @@ export function createLifecycleActions(context: StoreContext) {
 
     /** Runs once per process when the first screen mounts. A share target may still read later. */
     launch() {
-      if (!store.getState().isHydrated) deleteCachedFiles(services.fileTransfer);
+      if (!store.getState().isHydrated) deleteExportedFiles();
       return refresh();
     },
 
@@ -63,7 +70,7 @@ export function createLifecycleActions(context: StoreContext) {
     deleteAllData() {
       context.deletionCount += 1;
       repostFilter.clear();
-      deleteCachedFiles(services.fileTransfer);
+      deleteExportedFiles();
       return persistence.remove(STORAGE_KEYS);
     },
   };

@@ -9,7 +9,6 @@ import {
 import { type ImportPlan, planImport } from '@/engine/transfer/plan-import';
 import { RulesFileError, parseRulesFile, serializeRules } from '@/engine/transfer/rules-file';
 
-import { tryToDelete } from './cached-files';
 import type { StoreContext } from './store-context';
 
 const EXPORT_FILE_NAME = 'awaynote-rules.json';
@@ -30,14 +29,10 @@ export function createTransferActions({ store, services, persistence }: StoreCon
   async function readPickedText(): Promise<string | null> {
     const file = await fileTransfer.pickFile();
     if (!file) return null;
-    try {
-      if (file.byteCount > MAX_IMPORT_BYTES) {
-        throw new RulesFileError('This file is over 5 MB, too large to be a rules file.');
-      }
-      return await file.readText();
-    } finally {
-      tryToDelete(() => fileTransfer.deletePickedFiles());
+    if (file.byteCount > MAX_IMPORT_BYTES) {
+      throw new RulesFileError('This file is over 5 MB, too large to be a rules file.');
     }
+    return file.readText();
   }
 
   return {

@@ -6,9 +6,6 @@ import type { FileTransfer } from '../types';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 
-/** expo-document-picker copies each picked file to this cache directory and never deletes it. */
-const PICKER_DIRECTORY_NAME = 'DocumentPicker';
-
 export const fileTransfer: FileTransfer = {
   async shareFile(fileName, text) {
     const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
@@ -21,17 +18,15 @@ export const fileTransfer: FileTransfer = {
 
   async pickFile() {
     // File providers also label JSON as text/plain or application/octet-stream.
-    const { assets } = await getDocumentAsync({ type: '*/*' });
+    // A cache copy would be made on the main thread, before the size of the file can be checked.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
     if (!assets?.[0]) return null;
     const file = new File(assets[0].uri);
     return { byteCount: file.size, readText: () => file.text() };
   },
 
-  deleteExportedFiles: () => deleteCacheDirectory(EXPORT_DIRECTORY_NAME),
-  deletePickedFiles: () => deleteCacheDirectory(PICKER_DIRECTORY_NAME),
+  deleteExportedFiles() {
+    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+    if (directory.exists) directory.delete();
+  },
 };
-
-function deleteCacheDirectory(name: string) {
-  const directory = new Directory(Paths.cache, name);
-  if (directory.exists) directory.delete();
-}

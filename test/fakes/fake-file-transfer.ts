@@ -21,6 +21,4 @@ export class FakeFileTransfer implements FileTransfer {
   deleteExportedFiles() {
     this.exportedFiles = [];
   }
-
-  deletePickedFiles() {}
 }
