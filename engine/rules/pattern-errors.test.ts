@@ -12,6 +12,7 @@ describe('findPatternProblem', () => {
     '[👍-👎]',
     '\\p{L}+',
     'a{b',
+    'colo(u|)r',
     nestGroups(MAX_REGEX_DEPTH),
   ])('accepts %s', (source) => expect(findPatternProblem(source)).toBeNull());
 
@@ -28,6 +29,9 @@ describe('findPatternProblem', () => {
     ['[👍-👎]', '\\-a'],
     ['xa', '{5,2}y'],
     ['', '+34'],
+    ['price', '|'],
+    ['', '|price'],
+    ['price', '||cost'],
     ['c+', '+ code'],
     ['a|', '*?b'],
     ['x|', '{2}y'],

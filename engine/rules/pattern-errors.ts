@@ -1,6 +1,11 @@
 import { MAX_REGEX_DEPTH } from '../limits';
 import { normalizeAppearance } from '../matching/normalize';
-import { PatternError, TOO_DEEP, parsePattern } from '../matching/regex/parse-pattern';
+import {
+  type ParsedPattern,
+  PatternError,
+  TOO_DEEP,
+  parsePattern,
+} from '../matching/regex/parse-pattern';
 import { countCodePoints } from '../text';
 
 export interface PatternProblem {
@@ -69,15 +74,28 @@ const DIAGNOSER_BY_DETAIL: Record<string, Diagnoser> = {
 export function findPatternProblem(source: string): PatternProblem | null {
   const pattern = normalizeAppearance(source);
   const result = parsePattern(pattern);
-  if (!(result instanceof PatternError)) return null;
+  const diagnosis =
+    result instanceof PatternError ? diagnoseError(pattern, result) : findEmptyAlternative(result);
+  if (!diagnosis) return null;
 
-  const diagnosis = DIAGNOSER_BY_DETAIL[result.detail]?.(pattern, result.index) ?? {
-    advice: 'This part isn’t a valid pattern.',
-    index: result.index - 1,
-  };
   const index = findSourceIndex(source, diagnosis.index);
   const position = countCodePoints(source.slice(0, index + 1));
   return { message: `At character ${position}: ${diagnosis.advice}`, index };
+}
+
+function diagnoseError(pattern: string, { detail, index }: PatternError): Diagnosis {
+  const fallback = { advice: 'This part isn’t a valid pattern.', index: index - 1 };
+  return DIAGNOSER_BY_DETAIL[detail]?.(pattern, index) ?? fallback;
+}
+
+/** `price|` is valid, but it would answer every message. */
+function findEmptyAlternative({ ast }: ParsedPattern): Diagnosis | null {
+  const alternative = ast.alternatives.find(({ elements }) => elements.length === 0);
+  if (!alternative || ast.alternatives.length === 1) return null;
+  return {
+    advice: 'This | has nothing on one side, so every message would match. Remove it.',
+    index: Math.max(0, alternative.start - 1),
+  };
 }
 
 function diagnoseQuantifier(pattern: string, stopIndex: number): Diagnosis {
