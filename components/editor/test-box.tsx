@@ -38,7 +38,7 @@ export function TestBox({ draft, initialSample }: { draft: RuleDraft; initialSam
 
   return (
     <Card style={styles.card}>
-      <View aria-live="polite" style={styles.header}>
+      <View collapsable={false} aria-live="polite" style={styles.header}>
         <AppText role="heading" variant="heading">
           Test
         </AppText>

@@ -96,11 +96,7 @@ export const RuleCard = memo(function RuleCard({ rule, startDrag }: RuleCardProp
         <View
           testID={`drag-handle-${rule.name}`}
           onStartShouldSetResponder={() => true}
-          onResponderGrant={() => {
-            pickUp();
-            // Returning true keeps Android's scroll view from taking over the touch.
-            return true;
-          }}
+          onResponderGrant={pickUp}
           style={styles.handle}
         >
           <Icon name="drag-indicator" size={20} />

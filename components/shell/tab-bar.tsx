@@ -24,6 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const isMotionReduced = useReducedMotion();
   return (
     <View
+      collapsable={false}
       role="tablist"
       style={[styles.bar, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
     >

@@ -81,7 +81,7 @@ export function TryMessageScreen() {
 
 function Exchange({ trial: { text, decision } }: { trial: Trial }) {
   return (
-    <View aria-live="polite" style={styles.exchange}>
+    <View collapsable={false} aria-live="polite" style={styles.exchange}>
       <Bubble kind="incoming" text={text} />
       {decision.reason === null ? (
         <Bubble kind="reply" text={decision.text} />

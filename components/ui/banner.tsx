@@ -37,7 +37,12 @@ export function Banner({ icon, title, message, onPress, children }: BannerProps)
           <Icon name="chevron-right" color="text" />
         </RowPressable>
       ) : (
-        <View role="alert" aria-live="polite" style={[styles.row, styles.topAligned]}>
+        <View
+          collapsable={false}
+          role="alert"
+          aria-live="polite"
+          style={[styles.row, styles.topAligned]}
+        >
           {content}
         </View>
       )}

@@ -66,7 +66,7 @@ interface ChoiceChipsProps<Value> {
 
 export function ChoiceChips<Value>({ options, selectedValue, onSelect }: ChoiceChipsProps<Value>) {
   return (
-    <View role="radiogroup" style={styles.row}>
+    <View collapsable={false} role="radiogroup" style={styles.row}>
       {options.map(({ value, label, accessibilityLabel }) => (
         <Chip
           key={label}

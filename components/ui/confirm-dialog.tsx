@@ -29,7 +29,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
       animationType="fade"
       onRequestClose={onClose}
     >
-      <ScrollView contentContainerStyle={styles.center}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.center}>
         <Pressable
           aria-hidden
           onPress={onClose}

@@ -22,7 +22,13 @@ export function Footnote({ children }: { children: string }) {
 
 export function ErrorText({ children }: { children: string }) {
   return (
-    <AppText role="alert" aria-live="polite" variant="caption" color="error" style={styles.error}>
+    <AppText
+      role="alert"
+      accessibilityLiveRegion="polite"
+      variant="caption"
+      color="error"
+      style={styles.error}
+    >
       {children}
     </AppText>
   );

@@ -14,11 +14,13 @@ interface SelectProps<Value> extends PropsWithChildren {
 /** Android's picker, drawn as `children`: its own closed state can neither wrap nor take a font. */
 export function Select<Value extends string | number>(props: SelectProps<Value>) {
   const { label, options, selectedValue, onSelect, children } = props;
+  const selectedOption = options.find((option) => option.value === selectedValue);
   return (
     <View>
       <View aria-hidden>{children}</View>
       <Picker
-        accessibilityLabel={label}
+        accessibilityLabel={`${label}, ${selectedOption?.label}`}
+        numberOfLines={3}
         prompt={label}
         selectedValue={selectedValue}
         onValueChange={(_value, index) => options[index] && onSelect(options[index].value)}

@@ -19,7 +19,7 @@ function scaleFonts(fontScale: number) {
     const isFixedSize =
       fontFamily.includes('material') || element.matches('[aria-hidden] > :only-child');
     const isScaled = element.style.getPropertyPriority('font-size') !== '';
-    if (isFixedSize || isScaled || element.matches('span')) return;
+    if (isFixedSize || isScaled || element.tagName === 'SPAN') return;
     // Titles and tab labels set `maxFontSizeMultiplier`.
     const isCapped = parseFloat(fontSize) >= 22 || element.closest('[role=tab]') !== null;
     const scale = isCapped ? Math.min(fontScale, 1.5) : fontScale;
