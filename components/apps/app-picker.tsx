@@ -76,6 +76,8 @@ export function AppPicker() {
         />
       </View>
       <SectionedList
+        // Each query starts at the top of its own results.
+        key={query}
         sections={sections}
         getKey={(app) => app.packageName}
         renderItem={(app) => <AppRow key={app.packageName} packageName={app.packageName} />}

@@ -7,7 +7,7 @@ export const test = base.extend<{ preview: Preview }>({
   preview: async ({ page, baseURL }, runTest) => {
     const problems: string[] = [];
     const isForeign = (url: URL) => url.host !== '' && url.host !== new URL(baseURL ?? '').host;
-    page.on('pageerror', (error) => problems.push(`Uncaught: ${error.message}`));
+    page.on('pageerror', (error) => problems.push(`Uncaught: ${error.stack}`));
     page.on('console', (message) => {
       if (message.type() === 'error') problems.push(`Console: ${message.text()}`);
     });
