@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { ErrorBoundaryProps } from 'expo-router';
+import { type ErrorBoundaryProps, router } from 'expo-router';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -9,6 +9,13 @@ import { useColors } from '@/hooks/use-colors';
 
 export function ErrorScreen({ retry }: ErrorBoundaryProps) {
   const colors = useColors();
+
+  function returnToRules() {
+    // `retry` alone renders the same route again if a link opened it.
+    router.replace('/');
+    void retry();
+  }
+
   return (
     <ScrollView
       style={{ backgroundColor: colors.background }}
@@ -20,7 +27,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps) {
         title="Something went wrong"
         message="This screen couldn’t be shown. Your saved rules and settings haven’t changed."
       >
-        <Button label="Back to Awaynote" onPress={retry} />
+        <Button label="Back to Awaynote" onPress={returnToRules} />
       </EmptyState>
     </ScrollView>
   );
