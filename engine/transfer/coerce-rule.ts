@@ -45,7 +45,7 @@ export function isRecord(value: unknown): value is Record<string, unknown> {
 }
 
 function toOption(value: unknown, options: readonly string[]): unknown {
-  if (typeof value !== 'string') return value;
+  if (typeof value !== 'string' || options.includes(value)) return value;
   const simplified = value.toLowerCase().replace(/[\s_-]/g, '');
   return options.find((option) => option.toLowerCase() === simplified) ?? value;
 }

@@ -28,8 +28,10 @@ export function planImport(file: RulesFile, existingRules: Rule[]): ImportPlan {
   const additions: ImportPlan['additions'] = [];
   for (const draft of file.drafts) {
     const fingerprint = getFingerprint(draft, draft.name);
-    const copyFingerprint = getFingerprint(draft, getNamePrefix(draft.name));
-    if (fingerprints.has(fingerprint) || copyFingerprints.has(copyFingerprint)) continue;
+    const hasRenamedCopy =
+      copyFingerprints.size > 0 &&
+      copyFingerprints.has(getFingerprint(draft, getNamePrefix(draft.name)));
+    if (fingerprints.has(fingerprint) || hasRenamedCopy) continue;
     fingerprints.add(fingerprint);
 
     const name = createUniqueName(draft.name, takenNames);
