@@ -20,7 +20,6 @@ export function Select<Value extends string | number>(props: SelectProps<Value>)
       <View aria-hidden>{children}</View>
       <Picker
         accessibilityLabel={`${label}, ${selectedOption?.label}`}
-        numberOfLines={3}
         prompt={label}
         selectedValue={selectedValue}
         onValueChange={(_value, index) => options[index] && onSelect(options[index].value)}
