@@ -2,14 +2,14 @@ import { Stack } from 'expo-router';
 
 import { AppProviders } from '@/components/shell/app-providers';
 import { useLaunch } from '@/hooks/use-launch';
-import { useAppState } from '@/hooks/use-runtime';
+import { useStoreSelector } from '@/hooks/use-runtime';
 import { needsOnboarding } from '@/store/app-state';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/shell/error-screen';
 
 export default function RootLayout() {
   const { isReady } = useLaunch();
-  const isOnboarding = useAppState(needsOnboarding);
+  const isOnboarding = useStoreSelector(needsOnboarding);
   if (!isReady) return null;
 
   return (

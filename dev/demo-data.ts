@@ -1,3 +1,4 @@
+import { OFFICE_HOURS } from '@/constants/office-hours';
 import { MAX_LOG_ENTRY_COUNT, MAX_RULE_COUNT } from '@/engine/limits';
 import { getConversationKey } from '@/engine/model/incoming-notification';
 import type { LogEntry } from '@/engine/model/log-entry';
@@ -72,9 +73,7 @@ export function createDemoData(now: number): StoredData {
         reply: 'Hi {first_name}, we’re closed now. I’ll answer in the morning.',
         schedule: {
           mode: 'outside',
-          weekdays: [1, 2, 3, 4, 5],
-          startTime: '09:00',
-          endTime: '17:00',
+          ...OFFICE_HOURS,
         },
         conversationFilter: { mode: 'denylist', titles: ['Mum', 'Dad'] },
         enabled: false,
@@ -118,20 +117,20 @@ export function createDemoData(now: number): StoredData {
 /** The demo data, repeated up to the limits on rules and log entries. */
 export function createLargeData(now: number): StoredData {
   const data = createDemoData(now);
-  const repeat = <Item>(items: Item[], count: number) =>
+  const repeatItems = <Item>(items: Item[], count: number) =>
     Array.from({ length: count }, () => items)
       .flat()
       .slice(0, count);
   return {
     ...data,
-    rules: repeat(data.rules, MAX_RULE_COUNT).map((rule, index) => ({
+    rules: repeatItems(data.rules, MAX_RULE_COUNT).map((rule, index) => ({
       ...rule,
       id: `rule-${index + 1}`,
       position: index + 1,
       name: `${rule.name} ${index + 1}`,
       trigger: rule.trigger && `${rule.trigger} #${index + 1}.`,
     })),
-    log: repeat(data.log, MAX_LOG_ENTRY_COUNT).map((entry, index) => ({
+    log: repeatItems(data.log, MAX_LOG_ENTRY_COUNT).map((entry, index) => ({
       ...entry,
       id: `demo-${index}`,
       at: toIsoString(now - index * 4 * MINUTE_MS),

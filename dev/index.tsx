@@ -12,7 +12,7 @@ declare global {
   }
 }
 
-// The top page is the phone. The app runs in its iframe, so reloading that is a real process restart.
+// The top page simulates the phone. The app runs in its iframe, so reloading that is a real process restart.
 if (window.parent === window) {
   window.phone = new SimulatedPhone();
   registerRootComponent(function Simulator() {

@@ -12,7 +12,7 @@ export function measureItem(item: object): number {
 }
 
 /** Returns the UTF-8 size of a non-empty `items` as a JSON array. */
-export function measureList(items: readonly object[]): number {
+function measureList(items: readonly object[]): number {
   return items.reduce((byteCount: number, item) => byteCount + measureItem(item), 1);
 }
 

@@ -4,7 +4,7 @@ import { findApp } from '@/engine/model/watched-app';
 import type { AppDirectory } from '@/services/types';
 import type { AppState } from '@/store/app-state';
 
-import { useAppState, useServices } from './use-runtime';
+import { useServices, useStoreSelector } from './use-runtime';
 
 const iconRequestByPackage = new Map<string, Promise<string | null>>();
 
@@ -19,7 +19,7 @@ export function selectIsAppMissing(state: AppState, packageName: string): boolea
 }
 
 export function useAppLabel(packageName: string): string {
-  return useAppState((state) => selectAppLabel(state, packageName));
+  return useStoreSelector((state) => selectAppLabel(state, packageName));
 }
 
 export function useAppIconUri(packageName: string): string | null {

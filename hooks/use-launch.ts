@@ -5,13 +5,13 @@ import { hide } from 'expo-splash-screen';
 
 import { FONTS } from '@/constants/fonts';
 
-import { useActions, useAppState, useServices } from './use-runtime';
+import { useActions, useServices, useStoreSelector } from './use-runtime';
 
 /** Loads data and fonts behind the splash screen, and keeps the device status current after that. */
 export function useLaunch(): { isReady: boolean } {
   const actions = useActions();
   const { listener, onForeground } = useServices();
-  const isHydrated = useAppState((state) => state.isHydrated);
+  const isHydrated = useStoreSelector((state) => state.isHydrated);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isReady = isHydrated && (areFontsLoaded || fontError !== null);
 

@@ -6,27 +6,27 @@ import { toIsoString } from '@/engine/time';
 import type { AppState } from '@/store/app-state';
 
 import { selectIsAppMissing } from './use-app-info';
-import { useAppState } from './use-runtime';
+import { useStoreSelector } from './use-runtime';
 import { useTime } from './use-time';
 
-/** The first thing that keeps every reply from going out. */
+/** The first unmet condition that blocks every reply. */
 export type Blocker =
-  'noAccess' | 'disconnected' | 'storage' | 'noApps' | 'noRules' | 'noRuleInScope';
+  'noAccess' | 'disconnected' | 'storage' | 'noApps' | 'noRules' | 'rulesEnded' | 'noRuleInScope';
 
 export function useBlocker(): Blocker | null {
   const { now } = useTime();
-  return useAppState((state) => findBlocker(state, now));
+  return useStoreSelector((state) => findBlocker(state, now));
 }
 
 export function useWatchedAppCount(): number {
-  return useAppState((state) => getWatchedPackageNames(state).length);
+  return useStoreSelector((state) => getWatchedPackageNames(state).length);
 }
 
-/** Null if the log is off, since replies are then not counted. */
+/** Null if the log is empty: it may be off or cleared, so the count is unknown. */
 export function useTodayReplyCount(): number | null {
   const midnight = toIsoString(startOfDay(useTime().now).getTime());
-  return useAppState(({ log, settings }) =>
-    settings.logRetentionDays === 0
+  return useStoreSelector(({ log }) =>
+    log.length === 0
       ? null
       : log.filter((entry) => entry.outcome === 'replied' && entry.at >= midnight).length,
   );
@@ -43,7 +43,8 @@ function findBlocker(state: AppState, now: number): Blocker | null {
   const isActive = (rule: Rule) => rule.enabled && !isExpired(rule.expiresAt, now);
   const isInScope = ({ appScope }: Rule) =>
     appScope.length === 0 || appScope.some((name) => packageNames.includes(name));
-  if (!state.rules.some(isActive)) return 'noRules';
+  if (!state.rules.some((rule) => rule.enabled)) return 'noRules';
+  if (!state.rules.some(isActive)) return 'rulesEnded';
   return state.rules.some((rule) => isActive(rule) && isInScope(rule)) ? null : 'noRuleInScope';
 }
 

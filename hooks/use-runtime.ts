@@ -8,14 +8,14 @@ import type { Actions, Runtime } from '@/store/create-runtime';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 
-function useRuntime(): Runtime {
+export function useRuntime(): Runtime {
   const runtime = use(RuntimeContext);
   if (!runtime) throw new Error('RuntimeContext has no provider');
   return runtime;
 }
 
 /** `selector` must return a primitive or a value from the state, never a new object. */
-export function useAppState<Value>(selector: (state: AppState) => Value): Value {
+export function useStoreSelector<Value>(selector: (state: AppState) => Value): Value {
   return useStore(useRuntime().store, selector);
 }
 

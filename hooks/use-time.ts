@@ -25,9 +25,9 @@ export function useTickingTime(): DisplayTime {
   const [time, setTime] = useState(() => readTime(clock));
 
   useEffect(() => {
-    const tick = () => setTime(readTime(clock));
-    const interval = setInterval(tick, MINUTE_MS);
-    const unsubscribe = onForeground(tick);
+    const updateTime = () => setTime(readTime(clock));
+    const interval = setInterval(updateTime, MINUTE_MS);
+    const unsubscribe = onForeground(updateTime);
     return () => {
       clearInterval(interval);
       unsubscribe();

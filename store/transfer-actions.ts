@@ -30,7 +30,9 @@ export function createTransferActions({ store, services, persistence }: StoreCon
     const file = await fileTransfer.pickFile();
     if (!file) return null;
     if (file.byteCount > MAX_IMPORT_BYTES) {
-      throw new RulesFileError('This file is over 5 MB, too large to be a rules file.');
+      throw new RulesFileError(
+        `This file is over ${MAX_IMPORT_BYTES / 1_000_000} MB, too large to be a rules file.`,
+      );
     }
     return file.readText();
   }

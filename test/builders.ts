@@ -11,7 +11,7 @@ import { FakeServices, SAMPLE_TIME } from './fakes/fake-services';
 
 export const CHAT_APP = { packageName: 'com.example.chat', label: 'Chat' };
 
-/** Without overrides, returns the specification's sample event. */
+/** Without overrides, returns the sample event. */
 export function buildNotification(
   fields: Partial<IncomingNotification> = {},
 ): IncomingNotification {

@@ -18,7 +18,7 @@ export function buildSnapshot(text: string) {
 }
 
 /**
- * Empties the module registry, as a new process would, and plays Android's part: the Kotlin module
+ * Empties the module registry, as a new process would, and simulates Android: the Kotlin module
  * and the caller of React Native's own `AppRegistry.startHeadlessTask`.
  */
 export function createNativeHost() {

@@ -34,7 +34,7 @@ describe('scenario files', () => {
     expect(await replayScenario(scenario)).toMatchObject(expectedResults);
   });
 
-  it("answers the specification's sample event", async () => {
+  it('answers the sample event', async () => {
     const results = await replayScenario({
       rules: [{ trigger: 'free', reply: 'Not today' }],
       steps: [{ notification: JSON.parse(SAMPLE_EVENT) }],

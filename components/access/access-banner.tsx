@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/sheet';
 import { StepList } from '@/components/ui/step-list';
-import { useAppState } from '@/hooks/use-runtime';
+import { useStoreSelector } from '@/hooks/use-runtime';
 import { useSystemSettings } from '@/hooks/use-system-settings';
 
 import { RestrictedSettingsHelp } from './restricted-settings-help';
@@ -18,8 +18,8 @@ const RECONNECTION_STEPS = [
 ];
 
 export function AccessBanner() {
-  const isAccessGranted = useAppState((state) => state.isAccessGranted);
-  const isConnected = useAppState((state) => state.isConnected);
+  const isAccessGranted = useStoreSelector((state) => state.isAccessGranted);
+  const isConnected = useStoreSelector((state) => state.isConnected);
   if (!isAccessGranted) return <NoAccessBanner />;
   return isConnected ? null : <DisconnectedBanner />;
 }

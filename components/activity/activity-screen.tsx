@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Footnote } from '@/components/ui/section-text';
 import { SectionedList } from '@/components/ui/sectioned-list';
 import type { LogEntry, Outcome } from '@/engine/model/log-entry';
-import { useActions, useAppState } from '@/hooks/use-runtime';
+import { useActions, useStoreSelector } from '@/hooks/use-runtime';
 import { useTime } from '@/hooks/use-time';
 
 import { ActivityRow } from './activity-row';
@@ -20,8 +20,8 @@ import { OutcomeFilter } from './outcome-filter';
 export function ActivityScreen() {
   const time = useTime();
   const { clearLog } = useActions();
-  const log = useAppState((state) => state.log);
-  const storePreview = useAppState((state) => state.settings.storePreview);
+  const log = useStoreSelector((state) => state.log);
+  const storePreview = useStoreSelector((state) => state.settings.storePreview);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const [openEntry, setOpenEntry] = useState<LogEntry | null>(null);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
@@ -77,7 +77,7 @@ export function ActivityScreen() {
 
 function EmptyLog() {
   const router = useRouter();
-  const isLogOff = useAppState((state) => state.settings.logRetentionDays === 0);
+  const isLogOff = useStoreSelector((state) => state.settings.logRetentionDays === 0);
   return isLogOff ? (
     <EmptyState
       icon="visibility-off"

@@ -15,11 +15,11 @@ import { PREVIEW_LENGTH } from '@/engine/limits';
 import type { LogEntry } from '@/engine/model/log-entry';
 import { countCodePoints } from '@/engine/text';
 import { useAppLabel } from '@/hooks/use-app-info';
-import { useAppState } from '@/hooks/use-runtime';
+import { useStoreSelector } from '@/hooks/use-runtime';
 import { useTime } from '@/hooks/use-time';
 
 import { getChecks } from './checks';
-import { ExclusionButton, FixButton } from './entry-actions';
+import { ExclusionButton, FixButtons } from './entry-actions';
 import { OutcomeBadge } from './outcome-badge';
 import { selectRuleName, useRuleName } from './use-rule-name';
 
@@ -27,7 +27,7 @@ export function EntrySheet({ entry, onClose }: { entry: LogEntry; onClose: () =>
   const time = useTime();
   const appLabel = useAppLabel(entry.packageName);
   const ruleName = useRuleName(entry.ruleId);
-  const timedOutNames = useAppState((state) =>
+  const timedOutNames = useStoreSelector((state) =>
     joinWords((entry.timedOutRuleIds ?? []).map((id) => `“${selectRuleName(state, id)}”`)),
   );
   const advice = entry.reason ? REASON_TEXT[entry.reason].advice : undefined;
@@ -37,7 +37,7 @@ export function EntrySheet({ entry, onClose }: { entry: LogEntry; onClose: () =>
       <View style={styles.header}>
         <AppAvatar packageName={entry.packageName} />
         <View style={styles.heading}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" numberOfLines={3}>
             {entry.title || appLabel}
           </AppText>
           <AppText variant="caption" color="textSecondary">
@@ -71,7 +71,7 @@ export function EntrySheet({ entry, onClose }: { entry: LogEntry; onClose: () =>
           message="The pattern took too long on this message, so it counted as no match. Try a simpler one."
         />
       )}
-      <FixButton entry={entry} onClose={onClose} />
+      <FixButtons entry={entry} onClose={onClose} />
       <ExclusionButton entry={entry} onClose={onClose} />
     </Sheet>
   );

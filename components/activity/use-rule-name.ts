@@ -1,4 +1,4 @@
-import { useAppState } from '@/hooks/use-runtime';
+import { useStoreSelector } from '@/hooks/use-runtime';
 import type { AppState } from '@/store/app-state';
 
 export function selectRuleName({ rules }: AppState, ruleId: string): string {
@@ -6,5 +6,5 @@ export function selectRuleName({ rules }: AppState, ruleId: string): string {
 }
 
 export function useRuleName(ruleId: string | null): string | null {
-  return useAppState((state) => ruleId && selectRuleName(state, ruleId));
+  return useStoreSelector((state) => ruleId && selectRuleName(state, ruleId));
 }

@@ -4,14 +4,14 @@ import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
-import { useActions, useAppState } from '@/hooks/use-runtime';
+import { useActions, useStoreSelector } from '@/hooks/use-runtime';
 
 /** Shows that the list of installed apps is loading or has failed, and nothing once it is known. */
 export function AppListStatus() {
   const colors = useColors();
   const { refreshInstalledApps } = useActions();
-  const isLoaded = useAppState((state) => state.installedApps !== null);
-  const hasFailed = useAppState((state) => state.hasAppListFailed);
+  const isLoaded = useStoreSelector((state) => state.installedApps !== null);
+  const hasFailed = useStoreSelector((state) => state.hasAppListFailed);
   if (isLoaded) return null;
 
   return (

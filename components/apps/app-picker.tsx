@@ -9,15 +9,16 @@ import { Footnote } from '@/components/ui/section-text';
 import { SectionedList } from '@/components/ui/sectioned-list';
 import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
-import { useAppState } from '@/hooks/use-runtime';
+import { useStoreSelector } from '@/hooks/use-runtime';
 
 import { AppListStatus } from './app-list-status';
 import { AppRow } from './app-row';
 import { getAppSections, searchApps } from './app-sections';
+import { usePinnedApps } from './use-pinned-apps';
 
 export function AppPicker() {
-  const knownApps = useAppState((state) => state.watchedApps);
-  const installedApps = useAppState((state) => state.installedApps);
+  const { apps: knownApps, pinApp, unpinApps } = usePinnedApps();
+  const installedApps = useStoreSelector((state) => state.installedApps);
   const [query, setQuery] = useState('');
 
   const isSearching = query.trim() !== '';
@@ -25,6 +26,11 @@ export function AppPicker() {
     ? [{ title: 'Results', items: searchApps(query, knownApps, installedApps ?? []) }]
     : getAppSections(knownApps, installedApps ?? []);
   const hasRows = sections.some((section) => section.items.length > 0);
+
+  function changeQuery(text: string) {
+    setQuery(text);
+    unpinApps();
+  }
 
   const header = (
     <>
@@ -63,14 +69,14 @@ export function AppPicker() {
           label="Search installed apps"
           placeholder="Search installed apps"
           value={query}
-          onChangeText={setQuery}
+          onChangeText={changeQuery}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
           leading={<Icon name="search" />}
           trailing={
             query !== '' && (
-              <IconButton icon="close" label="Clear search" onPress={() => setQuery('')} />
+              <IconButton icon="close" label="Clear search" onPress={() => changeQuery('')} />
             )
           }
         />
@@ -80,7 +86,9 @@ export function AppPicker() {
         key={query}
         sections={sections}
         getKey={(app) => app.packageName}
-        renderItem={(app) => <AppRow key={app.packageName} packageName={app.packageName} />}
+        renderItem={(app) => (
+          <AppRow key={app.packageName} packageName={app.packageName} onToggle={pinApp} />
+        )}
         header={header}
         footer={footer}
       />

@@ -1,23 +1,33 @@
+import { joinParts } from '@/components/format/text';
 import { SwitchRow } from '@/components/ui/list-row';
 import { isAppWatched } from '@/engine/model/watched-app';
 import { selectIsAppMissing, useAppLabel } from '@/hooks/use-app-info';
-import { useActions, useAppState } from '@/hooks/use-runtime';
+import { useActions, useStoreSelector } from '@/hooks/use-runtime';
 
 import { AppAvatar } from './app-avatar';
 
-export function AppRow({ packageName }: { packageName: string }) {
+interface AppRowProps {
+  packageName: string;
+  isPackageNameHidden?: boolean;
+  onToggle?: (packageName: string) => void;
+}
+
+export function AppRow({ packageName, isPackageNameHidden, onToggle }: AppRowProps) {
   const { setAppWatched } = useActions();
   const label = useAppLabel(packageName);
-  const isWatched = useAppState((state) => isAppWatched(state.watchedApps, packageName));
-  const isMissing = useAppState((state) => selectIsAppMissing(state, packageName));
+  const isWatched = useStoreSelector((state) => isAppWatched(state.watchedApps, packageName));
+  const isMissing = useStoreSelector((state) => selectIsAppMissing(state, packageName));
   return (
     <SwitchRow
       leading={<AppAvatar packageName={packageName} />}
       title={label}
-      subtitle={isMissing ? `Not installed · ${packageName}` : packageName}
+      subtitle={joinParts([isMissing && 'Not installed', !isPackageNameHidden && packageName])}
       subtitleVariant="label"
       value={isWatched}
-      onChange={(watched) => setAppWatched({ packageName, label }, watched)}
+      onChange={(watched) => {
+        onToggle?.(packageName);
+        void setAppWatched({ packageName, label }, watched);
+      }}
     />
   );
 }

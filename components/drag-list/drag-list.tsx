@@ -11,6 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { RADIUS, RAISED_SHADOW, SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
 
 import { getShiftDirection } from './drag-geometry';
 import { type Drag, useDrag } from './use-drag';
@@ -101,11 +102,13 @@ interface FloatingRowProps extends PropsWithChildren {
 }
 
 function FloatingRow({ pointerY, grabOffset, children }: FloatingRowProps) {
+  const colors = useColors();
+  const boxShadow = `0 0 0 1.5px ${colors.primary}, ${RAISED_SHADOW}`;
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: pointerY.get() - grabOffset }, { scale: 1.02 }],
   }));
   return (
-    <Animated.View aria-hidden style={[styles.floating, positionStyle]}>
+    <Animated.View aria-hidden style={[styles.floating, { boxShadow }, positionStyle]}>
       {children}
     </Animated.View>
   );
@@ -119,7 +122,6 @@ const styles = StyleSheet.create({
     left: SPACING.lg,
     right: SPACING.lg,
     borderRadius: RADIUS.md,
-    boxShadow: RAISED_SHADOW,
     pointerEvents: 'none',
   },
 });

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { isAppWatched } from '@/engine/model/watched-app';
 import { selectIsAppMissing, useAppLabel } from '@/hooks/use-app-info';
-import { useAppState } from '@/hooks/use-runtime';
+import { useStoreSelector } from '@/hooks/use-runtime';
 import { useSnackbar } from '@/hooks/use-snackbar';
 
 import type { SectionProps } from './section-props';
@@ -21,7 +21,7 @@ export function AppsSection({
 }: Omit<SectionProps, 'errors'> & Expansion) {
   const { appScope } = draft;
   const showSnackbar = useSnackbar();
-  const knownApps = useAppState((state) => state.watchedApps);
+  const knownApps = useStoreSelector((state) => state.watchedApps);
   // An imported rule can name apps that are not watched. They stay listed after being unticked.
   const [initialScope] = useState(appScope);
   const watchedNames = knownApps.filter((app) => app.watched).map((app) => app.packageName);
@@ -72,7 +72,7 @@ interface ScopeRowProps {
 
 function ScopeRow({ packageName, isChecked, onPress }: ScopeRowProps) {
   const label = useAppLabel(packageName);
-  const note = useAppState((state) => {
+  const note = useStoreSelector((state) => {
     if (selectIsAppMissing(state, packageName)) return 'Not on this phone';
     return isAppWatched(state.watchedApps, packageName) ? undefined : 'Not watched';
   });

@@ -5,10 +5,12 @@ import { useSnackbar } from '@/hooks/use-snackbar';
 export function CopyButton({ label, text }: { label: string; text: string }) {
   const { copyText } = useServices();
   const showSnackbar = useSnackbar();
-  const copy = () =>
+  const copyToClipboard = () =>
     copyText(text).then(
       () => showSnackbar('Copied'),
       () => showSnackbar('That couldn’t be copied'),
     );
-  return text === '' ? null : <IconButton icon="content-copy" label={label} onPress={copy} />;
+  return text === '' ? null : (
+    <IconButton icon="content-copy" label={label} onPress={copyToClipboard} />
+  );
 }

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { type Rule, createRuleDraft } from '@/engine/model/rule';
 import { useGoBack } from '@/hooks/use-go-back';
-import { useActions, useAppState } from '@/hooks/use-runtime';
+import { useActions, useStoreSelector } from '@/hooks/use-runtime';
 import { useSnackbar } from '@/hooks/use-snackbar';
 
 import { type EditorControls, RuleEditor } from './rule-editor';
@@ -19,7 +19,7 @@ export function EditRuleScreen() {
 
 function RuleLoader({ ruleId }: { ruleId: string }) {
   // The rule as it was on opening, so that the editor stays drawn while it slides out after Delete.
-  const [rule] = useState(useAppState((state) => state.rules.find(({ id }) => id === ruleId)));
+  const [rule] = useState(useStoreSelector((state) => state.rules.find(({ id }) => id === ruleId)));
   if (!rule)
     return <NotFoundScreen title="This rule is gone" message="It may have been deleted." />;
   return (
@@ -32,7 +32,7 @@ function RuleLoader({ ruleId }: { ruleId: string }) {
   );
 }
 
-function RuleActions({ rule, exitUnguarded }: EditorControls & { rule: Rule }) {
+function RuleActions({ rule, isDirty, exitUnguarded }: EditorControls & { rule: Rule }) {
   const router = useRouter();
   const goBack = useGoBack();
   const showSnackbar = useSnackbar();
@@ -47,11 +47,13 @@ function RuleActions({ rule, exitUnguarded }: EditorControls & { rule: Rule }) {
 
   return (
     <>
-      <IconButton
-        icon="library-add"
-        label="Duplicate rule"
-        onPress={() => router.replace({ pathname: '/rule/new', params: { original: rule.id } })}
-      />
+      {!isDirty && (
+        <IconButton
+          icon="library-add"
+          label="Duplicate rule"
+          onPress={() => router.replace({ pathname: '/rule/new', params: { original: rule.id } })}
+        />
+      )}
       <IconButton icon="delete-outline" label="Delete rule" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmDialog

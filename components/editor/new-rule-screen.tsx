@@ -2,56 +2,46 @@ import { useState } from 'react';
 
 import { useLocalSearchParams, useRouter } from 'expo-router';
 
+import { AppAvatar } from '@/components/apps/app-avatar';
 import { TemplateList } from '@/components/templates/template-list';
-import { TEMPLATES } from '@/components/templates/templates';
 import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
-import { MAX_NAME_LENGTH } from '@/engine/limits';
-import { type Rule, type RuleDraft, createRuleDraft } from '@/engine/model/rule';
-import { createUniqueName, getTakenNames } from '@/engine/rules/rule-list';
-import { truncateCodePoints } from '@/engine/text';
-import { useAppState } from '@/hooks/use-runtime';
-import { useTime } from '@/hooks/use-time';
 
 import { RuleEditor } from './rule-editor';
-
-/** Each parameter is the ID of something to start from, so no message text enters a route. */
-type Params = { template?: string; original?: string; entry?: string };
+import { type NewRuleParams, useInitialDraft } from './use-initial-draft';
 
 export function NewRuleScreen() {
-  const params = useLocalSearchParams<Params>();
-  const { now } = useTime();
-  const rules = useAppState((state) => state.rules);
-  const message = useAppState(
-    (state) => state.log.find(({ id }) => id === params.entry)?.preview ?? '',
-  );
-
-  const draft = createRuleDraft(getInitialFields(params, rules, message, now));
-  const name = draft.name && createUniqueName(draft.name, getTakenNames(rules));
+  const router = useRouter();
+  const params = useLocalSearchParams<NewRuleParams>();
+  const { draft, sample, appChoice } = useInitialDraft(params);
   return (
-    <RuleEditor
-      key={params.template}
-      title="New rule"
-      initialDraft={{ ...draft, name }}
-      initialSample={message}
-      renderActions={({ isDirty }) => !isDirty && <TemplateButton />}
-    />
+    <>
+      <RuleEditor
+        key={`${params.template}|${params.app}`}
+        title="New rule"
+        initialDraft={draft}
+        initialSample={sample}
+        renderActions={({ isDirty }) => !isDirty && <TemplateButton />}
+      />
+      {appChoice && (
+        <Sheet title={appChoice.question} onClose={() => router.setParams({ template: undefined })}>
+          <RowGroup>
+            {appChoice.apps.map(({ packageName, label }) => (
+              <ListRow
+                key={packageName}
+                leading={<AppAvatar packageName={packageName} />}
+                title={label}
+                trailingIcon="chevron-right"
+                onPress={() => router.setParams({ app: packageName })}
+              />
+            ))}
+          </RowGroup>
+        </Sheet>
+      )}
+    </>
   );
-}
-
-function getInitialFields(
-  params: Params,
-  rules: Rule[],
-  message: string,
-  now: number,
-): Partial<RuleDraft> {
-  const template = TEMPLATES.find(({ id }) => id === params.template);
-  if (template) return { name: template.name, ...template.createFields(now) };
-
-  // The trigger field holds one line.
-  const [trigger = ''] = message.split('\n');
-  const name = truncateCodePoints(trigger, MAX_NAME_LENGTH);
-  return rules.find(({ id }) => id === params.original) ?? { name, trigger };
 }
 
 function TemplateButton() {
@@ -60,7 +50,7 @@ function TemplateButton() {
 
   function applyTemplate(template: string) {
     setIsOpen(false);
-    router.setParams({ template });
+    router.setParams({ template, app: undefined });
   }
 
   return (

@@ -29,8 +29,7 @@ export function ReplySection({ draft, errors, onChange }: SectionProps) {
   const placeholderChips = PLACEHOLDERS.map((placeholder) => (
     <Chip
       key={placeholder}
-      icon="add"
-      label={LABEL_BY_PLACEHOLDER[placeholder]}
+      label={`+ ${LABEL_BY_PLACEHOLDER[placeholder]}`}
       accessibilityLabel={`Insert ${LABEL_BY_PLACEHOLDER[placeholder].toLowerCase()}`}
       onPress={() => insertPlaceholder(placeholder)}
     />

@@ -4,9 +4,10 @@ import { StackScreen } from '@/components/shell/screen';
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ErrorText } from '@/components/ui/section-text';
-import type { RuleDraft } from '@/engine/model/rule';
+import type { Rule, RuleDraft } from '@/engine/model/rule';
+import { findShadowingRule } from '@/engine/rules/shadowing';
 import { useGoBack } from '@/hooks/use-go-back';
-import { useActions, useServices } from '@/hooks/use-runtime';
+import { useRuntime } from '@/hooks/use-runtime';
 import { useSnackbar } from '@/hooks/use-snackbar';
 
 import { RuleForm, type RuleFormHandle } from './rule-form';
@@ -32,23 +33,22 @@ export function RuleEditor(props: RuleEditorProps) {
   const { title, initialDraft, ruleId, initialSample = '', renderActions } = props;
   const goBack = useGoBack();
   const showSnackbar = useSnackbar();
-  const { saveRule } = useActions();
-  const { playHaptic } = useServices();
+  const { store, actions, services } = useRuntime();
   const { draft, errors, isDirty, changeDraft, revealErrors } = useRuleForm(initialDraft, ruleId);
   const guard = useExitGuard(isDirty);
   const formRef = useRef<RuleFormHandle>(null);
   const [capacityError, setCapacityError] = useState<string | null>(null);
 
-  function save() {
+  function saveDraft() {
     if (guard.isExiting) return;
-    const result = saveRule(draft, ruleId);
+    const result = actions.saveRule(draft, ruleId);
     setCapacityError(result.status === 'full' ? result.message : null);
     if (result.status === 'invalid') {
       revealErrors();
       formRef.current?.showFirstError(result.errors);
     } else if (result.status === 'saved') {
-      playHaptic('save');
-      showSnackbar('Rule saved');
+      services.playHaptic('save');
+      showSnackbar(describeSave(store.getState().rules, result.ruleId));
       guard.exitUnguarded(goBack);
     }
   }
@@ -56,7 +56,7 @@ export function RuleEditor(props: RuleEditorProps) {
   const footer = (
     <>
       {capacityError !== null && <ErrorText>{capacityError}</ErrorText>}
-      <Button label="Save rule" onPress={save} />
+      <Button label="Save rule" onPress={saveDraft} />
     </>
   );
   return (
@@ -86,4 +86,14 @@ export function RuleEditor(props: RuleEditorProps) {
       )}
     </StackScreen>
   );
+}
+
+/** A new rule goes to the end of the list, where its card's warning can be out of view. */
+function describeSave(rules: Rule[], ruleId: string): string {
+  const rule = rules.find(({ id }) => id === ruleId);
+  if (rule && !rule.enabled) return 'Rule saved. It’s switched off.';
+  const shadowingRule = rule && findShadowingRule(rules, rule);
+  return shadowingRule
+    ? `Saved, but “${shadowingRule.name}” answers first. Move this rule above it.`
+    : 'Rule saved';
 }

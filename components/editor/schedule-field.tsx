@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { formatTime, parseTimeOfDay, toTimeOfDay } from '@/components/format/time';
-import { OFFICE_HOURS } from '@/components/templates/templates';
 import { AppText } from '@/components/ui/app-text';
 import { Chip, ChipRow, type Choice, ChoiceChips } from '@/components/ui/chip';
 import { ControlRow } from '@/components/ui/collapsible';
 import { ErrorText } from '@/components/ui/section-text';
+import { OFFICE_HOURS } from '@/constants/office-hours';
 import type { Schedule } from '@/engine/model/rule';
 import { useServices } from '@/hooks/use-runtime';
 import { useTime } from '@/hooks/use-time';

@@ -11,13 +11,14 @@ import { TextField } from '@/components/ui/text-field';
 import { MAX_SAMPLE_LENGTH, SAMPLE_SENDER } from '@/constants/sample';
 import { SPACING } from '@/constants/theme';
 import { expandPlaceholders } from '@/engine/decision/placeholders';
+import { REGEX_TIMEOUT_MS } from '@/engine/limits';
 import { getSimilarity, matchRule } from '@/engine/matching/match-rule';
 import { createMessageText } from '@/engine/matching/message-text';
 import type { RuleDraft } from '@/engine/model/rule';
 import { cleanRuleDraft, validateRule } from '@/engine/rules/validate-rule';
 import type { ElapsedTimeReader } from '@/engine/time';
 import { selectAppLabel } from '@/hooks/use-app-info';
-import { useAppState, useServices } from '@/hooks/use-runtime';
+import { useServices, useStoreSelector } from '@/hooks/use-runtime';
 
 const BADGE_BY_STATUS = {
   match: { label: 'Match', tone: 'moss', icon: 'check' },
@@ -29,7 +30,7 @@ const BADGE_BY_STATUS = {
 export function TestBox({ draft, initialSample }: { draft: RuleDraft; initialSample: string }) {
   const { clock } = useServices();
   const [sample, setSample] = useState(initialSample);
-  const appLabel = useAppState((state) => {
+  const appLabel = useStoreSelector((state) => {
     const packageName =
       draft.appScope[0] ?? state.watchedApps.find((app) => app.watched)?.packageName;
     return packageName ? selectAppLabel(state, packageName) : 'this app';
@@ -60,8 +61,8 @@ export function TestBox({ draft, initialSample }: { draft: RuleDraft; initialSam
       )}
       {result?.status === 'timeout' && (
         <AppText variant="caption" color="textSecondary">
-          This rule’s pattern took over 50 ms, which counts as no match. Avoid a repeat inside a
-          repeat, like (a+)+.
+          This rule’s pattern took over {REGEX_TIMEOUT_MS} ms, which counts as no match. Avoid a
+          repeat inside a repeat, like (a+)+.
         </AppText>
       )}
     </Card>

@@ -3,13 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import Slider from '@react-native-community/slider';
 
 import { MATCH_TYPE_TEXT } from '@/components/format/rule';
+import { formatCount } from '@/components/format/text';
 import { AppText } from '@/components/ui/app-text';
+import { Banner } from '@/components/ui/banner';
 import { Icon } from '@/components/ui/icon';
 import { Select } from '@/components/ui/select';
 import { TextField } from '@/components/ui/text-field';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { MAX_THRESHOLD, MAX_TRIGGER_LENGTH, MIN_THRESHOLD } from '@/engine/limits';
-import { MATCH_TYPES } from '@/engine/model/rule';
+import { MATCH_TYPES, isPlainTextMatch } from '@/engine/model/rule';
 import { useColors } from '@/hooks/use-colors';
 
 import { CopyButton } from './copy-button';
@@ -25,6 +27,7 @@ export function TriggerSection({ draft, errors, onChange }: SectionProps) {
   const colors = useColors();
   const { matchType, trigger, threshold } = draft;
   const isRegex = matchType === 'regex';
+  const alternativeCount = draft.extraTriggers.filter((text) => text.trim()).length;
   const selectColors = { borderColor: colors.outline, backgroundColor: colors.surfaceRaised };
 
   return (
@@ -41,6 +44,13 @@ export function TriggerSection({ draft, errors, onChange }: SectionProps) {
           <Icon name="arrow-drop-down" color="text" />
         </View>
       </Select>
+      {!isPlainTextMatch(matchType) && alternativeCount > 0 && (
+        <Banner
+          icon="warning-amber"
+          title={`Saving removes ${formatCount(alternativeCount, 'alternative trigger')}`}
+          message="This match type can’t use them."
+        />
+      )}
       {matchType !== 'all' && (
         <TextField
           isLabelHidden

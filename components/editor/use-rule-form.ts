@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import type { RuleDraft } from '@/engine/model/rule';
 import { type RuleErrors, validateRule } from '@/engine/rules/validate-rule';
-import { useAppState } from '@/hooks/use-runtime';
+import { useStoreSelector } from '@/hooks/use-runtime';
 
 const TYPED_FIELDS = ['name', 'trigger', 'reply'] as const;
 
 export function useRuleForm(initialDraft: RuleDraft, ruleId: string | undefined) {
-  const rules = useAppState((state) => state.rules);
+  const rules = useStoreSelector((state) => state.rules);
   const [baseDraft] = useState(initialDraft);
   const [draft, setDraft] = useState(initialDraft);
   const [isSaveAttempted, setIsSaveAttempted] = useState(false);

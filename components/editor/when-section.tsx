@@ -5,7 +5,7 @@ import { formatCount, joinParts } from '@/components/format/text';
 import { Collapsible, type Expansion } from '@/components/ui/collapsible';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ListRow, SwitchRow } from '@/components/ui/list-row';
-import { useActions, useAppState } from '@/hooks/use-runtime';
+import { useActions, useStoreSelector } from '@/hooks/use-runtime';
 import { useTime } from '@/hooks/use-time';
 
 import { EndDateField } from './end-date-field';
@@ -17,7 +17,7 @@ type WhenSectionProps = SectionProps & Expansion & { ruleId: string | undefined 
 export function WhenSection({ draft, errors, onChange, ruleId, ...expansion }: WhenSectionProps) {
   const time = useTime();
   const summary = joinParts(describeTiming(draft, time)) || 'Any time';
-  const answeredCount = useAppState(({ cooldowns }) =>
+  const answeredCount = useStoreSelector(({ cooldowns }) =>
     ruleId ? cooldowns.filter((mark) => mark.onceRuleIds.includes(ruleId)).length : 0,
   );
 
@@ -50,19 +50,19 @@ export function WhenSection({ draft, errors, onChange, ruleId, ...expansion }: W
 function ResetRow({ ruleId, answeredCount }: { ruleId: string; answeredCount: number }) {
   const { resetReplyOnce } = useActions();
   const [isConfirming, setIsConfirming] = useState(false);
-  const chats = formatCount(answeredCount, 'chat');
+  const chatCountText = formatCount(answeredCount, 'chat');
   return (
     <>
       <ListRow
         title="Reset"
-        subtitle={`${chats} already answered`}
+        subtitle={`${chatCountText} already answered`}
         trailingIcon="restart-alt"
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmDialog
           title="Answer them again?"
-          message={`${chats} will get this reply once more, at their next message.`}
+          message={`${chatCountText} will get this reply once more, at their next message.`}
           confirmLabel="Reset now"
           onConfirm={() => resetReplyOnce(ruleId)}
           onClose={() => setIsConfirming(false)}

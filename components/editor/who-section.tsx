@@ -7,7 +7,7 @@ import { Collapsible, ControlRow, type Expansion } from '@/components/ui/collaps
 import { normalizeName } from '@/engine/matching/normalize';
 import type { LogEntry } from '@/engine/model/log-entry';
 import type { ConversationFilter } from '@/engine/model/rule';
-import { useAppState } from '@/hooks/use-runtime';
+import { useStoreSelector } from '@/hooks/use-runtime';
 
 import type { SectionProps } from './section-props';
 import { TextListField } from './text-list-field';
@@ -71,7 +71,7 @@ interface RecentChatsProps {
 }
 
 function RecentChats({ listedTitles, onSelect }: RecentChatsProps) {
-  const log = useAppState((state) => state.log);
+  const log = useStoreSelector((state) => state.log);
   const titles = findRecentTitles(log, listedTitles);
   if (titles.length === 0) return null;
   return (

@@ -1,4 +1,5 @@
 import type { IconName } from '@/components/ui/icon';
+import { MAX_REPLIES_PER_HOUR } from '@/engine/limits';
 import type { Reason } from '@/engine/model/log-entry';
 
 interface ReasonText {
@@ -32,7 +33,7 @@ export const REASON_TEXT: Record<Reason, ReasonText> = {
   },
   staleMessage: {
     label: 'Old message',
-    sentence: 'The message was over 10 minutes old',
+    sentence: 'The message wasn’t from the last 10 minutes',
     advice:
       'Apps show old messages again after a restart or a spell offline. If this one was new, check the phone’s clock.',
     icon: 'hourglass-bottom',
@@ -65,12 +66,12 @@ export const REASON_TEXT: Record<Reason, ReasonText> = {
   },
   cooldown: {
     label: 'In cooldown',
-    sentence: 'This chat had just been answered',
+    sentence: 'This chat was still in the rule’s cooldown',
     icon: 'schedule',
   },
   rateLimit: {
     label: 'Hourly limit',
-    sentence: 'This chat had 10 replies in the last hour',
+    sentence: `This chat had ${MAX_REPLIES_PER_HOUR} replies in the last hour`,
     advice:
       'The limit stops two auto-repliers from answering each other forever. It lifts by itself.',
     icon: 'speed',

@@ -49,9 +49,9 @@ describe('describeTiming', () => {
   });
 
   it.each([
-    ['2026-06-01T00:00', 'Until Mon 1 Jun'],
+    ['2026-06-01T00:00', 'Until Mon 1 Jun, 0:00'],
     ['2026-06-01T08:30', 'Until Mon 1 Jun, 8:30'],
-    ['2026-05-28T00:00', 'Ended Thu 28 May'],
+    ['2026-05-28T00:00', 'Ended Thu 28 May, 0:00'],
   ])('writes the end date %s as "%s"', (localTime, expected) => {
     const draft = createRuleDraft({ expiresAt: new Date(localTime).toISOString() });
     expect(describeTiming(draft, TIME)).toEqual([expected]);

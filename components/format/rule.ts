@@ -1,5 +1,3 @@
-import { startOfDay } from 'date-fns/startOfDay';
-
 import type { IconName } from '@/components/ui/icon';
 import { isExpired } from '@/engine/decision/schedule';
 import {
@@ -91,7 +89,6 @@ function describeWeekdays(weekdays: number[]): string {
 }
 
 function describeExpiry(expiresAt: string, time: DisplayTime): string {
-  const isMidnight = startOfDay(expiresAt).getTime() === Date.parse(expiresAt);
-  const date = formatDate(expiresAt, time) + (isMidnight ? '' : `, ${formatTime(expiresAt, time)}`);
+  const date = `${formatDate(expiresAt, time)}, ${formatTime(expiresAt, time)}`;
   return `${isExpired(expiresAt, time.now) ? 'Ended' : 'Until'} ${date}`;
 }

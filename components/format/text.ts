@@ -1,3 +1,5 @@
+import { truncateCodePoints } from '@/engine/text';
+
 /** "1 rule", "1,000 rules" */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
@@ -17,4 +19,9 @@ export function summarizeList(words: string[], maxCount: number): string {
 /** Joins the parts that are present with middle dots. */
 export function joinParts(parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+export function shortenText(text: string, maxLength: number): string {
+  const start = truncateCodePoints(text, maxLength);
+  return start === text ? text : `${start}…`;
 }

@@ -10,7 +10,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Icon, type IconName, IconTile } from '@/components/ui/icon';
 import { SPACING } from '@/constants/theme';
-import { useAppState, useServices } from '@/hooks/use-runtime';
+import { useServices, useStoreSelector } from '@/hooks/use-runtime';
 import { useSystemSettings } from '@/hooks/use-system-settings';
 
 import { NotificationIllustration } from './notification-illustration';
@@ -26,7 +26,7 @@ export function AccessStep() {
   const router = useRouter();
   const { onForeground } = useServices();
   const { openAccessSettings } = useSystemSettings();
-  const isGranted = useAppState((state) => state.isAccessGranted);
+  const isGranted = useStoreSelector((state) => state.isAccessGranted);
   const [hasReturned, setHasReturned] = useState(false);
   useEffect(() => onForeground(() => setHasReturned(true)), [onForeground]);
 
@@ -47,7 +47,7 @@ export function AccessStep() {
         </AppText>
       </View>
       {isGranted ? (
-        <Button label="Continue" onPress={() => router.push('/choose-apps')} />
+        <Button label="Continue" onPress={() => router.navigate('/choose-apps')} />
       ) : (
         <Button label="Open system settings" onPress={openAccessSettings} />
       )}

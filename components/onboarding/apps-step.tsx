@@ -7,14 +7,14 @@ import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { useWatchedAppCount } from '@/hooks/use-reply-status';
-import { useAppState } from '@/hooks/use-runtime';
+import { useStoreSelector } from '@/hooks/use-runtime';
 
 import { OnboardingStep } from './onboarding-step';
 
 export function AppsStep() {
   const router = useRouter();
-  const knownApps = useAppState((state) => state.watchedApps);
-  const installedApps = useAppState((state) => state.installedApps);
+  const knownApps = useStoreSelector((state) => state.watchedApps);
+  const installedApps = useStoreSelector((state) => state.installedApps);
   const hasApps = useWatchedAppCount() > 0;
   // One list, so that a row stays where it is when it is switched on.
   const apps = sortByLabel(
@@ -30,20 +30,20 @@ export function AppsStep() {
         <Button
           variant={hasApps ? 'primary' : 'tonal'}
           label={hasApps ? 'Continue' : 'Choose later'}
-          onPress={() => router.push('/first-rule')}
+          onPress={() => router.navigate('/first-rule')}
         />
       }
     >
       <RowGroup>
         {apps.map(({ packageName }) => (
-          <AppRow key={packageName} packageName={packageName} />
+          <AppRow key={packageName} packageName={packageName} isPackageNameHidden />
         ))}
         <ListRow
           icon="search"
           title={apps.length > 0 ? 'Find another app' : 'Find an app'}
           subtitle="Search everything on this phone"
           trailingIcon="chevron-right"
-          onPress={() => router.push('/app-picker')}
+          onPress={() => router.navigate('/app-picker')}
         />
       </RowGroup>
       <AppListStatus />

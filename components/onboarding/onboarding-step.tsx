@@ -6,9 +6,10 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { WriteFailureNotice } from '@/components/shell/storage-notices';
 import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useGoBack } from '@/hooks/use-go-back';
 import { useActions } from '@/hooks/use-runtime';
 
 const STEP_NUMBERS = [1, 2, 3];
@@ -25,13 +26,17 @@ interface OnboardingStepProps extends PropsWithChildren {
 export function OnboardingStep(props: OnboardingStepProps) {
   const { stepNumber, title, description, hero, footer, children } = props;
   const colors = useColors();
+  const goBack = useGoBack();
   const { endOnboarding } = useActions();
   return (
     <View style={styles.page}>
       <View style={[styles.topShape, { backgroundColor: colors.secondaryContainer }]} />
       {hero && <View style={[styles.sideShape, { backgroundColor: colors.primaryContainer }]} />}
       <SafeAreaView style={styles.page}>
-        <View style={styles.topBar}>
+        <View style={[styles.topBar, stepNumber > 1 && styles.topBarWithBack]}>
+          {stepNumber > 1 && (
+            <IconButton icon="arrow-back" label="Back" color="text" onPress={goBack} />
+          )}
           <View
             accessible
             role="progressbar"
@@ -92,12 +97,12 @@ const styles = StyleSheet.create({
   topBar: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     paddingStart: SPACING.xl,
     paddingEnd: SPACING.md,
     paddingTop: SPACING.xs,
   },
-  progress: { flexDirection: 'row', gap: 6 },
+  topBarWithBack: { paddingStart: SPACING.sm },
+  progress: { flex: 1, flexDirection: 'row', gap: 6 },
   segment: { width: 44, height: 5, borderRadius: RADIUS.pill },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg },
   introduction: { gap: SPACING.sm },

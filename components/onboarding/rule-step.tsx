@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 
+import { BLOCKER_TEXT } from '@/components/format/blocker';
 import { describeTriggers } from '@/components/format/rule';
 import { TemplateList } from '@/components/templates/template-list';
 import { AppText } from '@/components/ui/app-text';
@@ -7,7 +8,8 @@ import { Bubble } from '@/components/ui/bubble';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { StepList } from '@/components/ui/step-list';
-import { useActions, useAppState } from '@/hooks/use-runtime';
+import { useBlocker } from '@/hooks/use-reply-status';
+import { useActions, useStoreSelector } from '@/hooks/use-runtime';
 
 import { OnboardingStep } from './onboarding-step';
 
@@ -20,8 +22,9 @@ const TEST_STEPS = [
 export function RuleStep() {
   const router = useRouter();
   const { endOnboarding } = useActions();
-  const rule = useAppState((state) => state.rules[0]);
-  const finish = () => endOnboarding({ isSkipped: false });
+  const blocker = useBlocker();
+  const rule = useStoreSelector((state) => state.rules[0]);
+  const finishOnboarding = () => endOnboarding({ isSkipped: false });
 
   if (!rule) {
     return (
@@ -30,13 +33,13 @@ export function RuleStep() {
         title="Write your first rule"
         description="Start from one of these. You can change every word before saving."
         footer={
-          <Button icon="edit" label="Write my own" onPress={() => router.push('/rule/new')} />
+          <Button icon="edit" label="Write my own" onPress={() => router.navigate('/rule/new')} />
         }
       >
         <TemplateList
-          onSelect={(template) => router.push({ pathname: '/rule/new', params: { template } })}
+          onSelect={(template) => router.navigate({ pathname: '/rule/new', params: { template } })}
         />
-        <Button variant="text" label="Finish without a rule" onPress={finish} />
+        <Button variant="text" label="Finish without a rule" onPress={finishOnboarding} />
       </OnboardingStep>
     );
   }
@@ -44,8 +47,12 @@ export function RuleStep() {
     <OnboardingStep
       stepNumber={3}
       title="Your first rule is ready"
-      description="Awaynote answers even while it’s closed."
-      footer={<Button label="Finish" onPress={finish} />}
+      description={
+        blocker
+          ? `It can’t reply yet. ${BLOCKER_TEXT[blocker]}.`
+          : 'Awaynote answers even while it’s closed.'
+      }
+      footer={<Button label="Finish" onPress={finishOnboarding} />}
     >
       <Card>
         <AppText variant="heading">{rule.name}</AppText>

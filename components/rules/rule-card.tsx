@@ -15,7 +15,7 @@ import { SWITCH_WIDTH, Switch } from '@/components/ui/switch';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import type { Rule } from '@/engine/model/rule';
 import { useColors } from '@/hooks/use-colors';
-import { useActions, useAppState } from '@/hooks/use-runtime';
+import { useActions, useStoreSelector } from '@/hooks/use-runtime';
 import { useSnackbar } from '@/hooks/use-snackbar';
 import { useTime } from '@/hooks/use-time';
 
@@ -34,11 +34,11 @@ export const RuleCard = memo(function RuleCard({ rule, startDrag }: RuleCardProp
   const time = useTime();
   const showSnackbar = useSnackbar();
   const { setRuleEnabled, moveRule } = useActions();
-  const isLast = useAppState((state) => state.rules.length === rule.position);
+  const isLast = useStoreSelector((state) => state.rules.length === rule.position);
   const conditions = useConditionSummary(rule);
 
   const index = rule.position - 1;
-  const pickUp = startDrag && (() => startDrag(index));
+  const startRuleDrag = startDrag && (() => startDrag(index));
   const lastFired = rule.lastFiredAt
     ? `Last fired ${formatAge(rule.lastFiredAt, time)}`
     : 'Never fired';
@@ -66,13 +66,13 @@ export const RuleCard = memo(function RuleCard({ rule, startDrag }: RuleCardProp
       <RowPressable
         aria-label={spokenParts.filter(Boolean).join('. ')}
         accessibilityHint="Opens the rule"
-        accessibilityActions={pickUp && moveActions}
+        accessibilityActions={startRuleDrag && moveActions}
         onAccessibilityAction={handleMoveAction}
-        onPress={() => router.push(`/rule/${rule.id}`)}
-        onLongPress={pickUp}
+        onPress={() => router.navigate(`/rule/${rule.id}`)}
+        onLongPress={startRuleDrag}
         style={styles.content}
       >
-        <AppText variant="heading" style={[styles.name, pickUp && styles.nameAfterHandle]}>
+        <AppText variant="heading" style={[styles.name, startRuleDrag && styles.nameAfterHandle]}>
           {rule.name}
         </AppText>
         <Bubble kind="incoming" text={describeTriggers(rule)} maxLineCount={2} />
@@ -92,11 +92,11 @@ export const RuleCard = memo(function RuleCard({ rule, startDrag }: RuleCardProp
           </AppText>
         </View>
       </RowPressable>
-      {pickUp && (
+      {startRuleDrag && (
         <View
           testID={`drag-handle-${rule.name}`}
           onStartShouldSetResponder={() => true}
-          onResponderGrant={pickUp}
+          onResponderGrant={startRuleDrag}
           style={styles.handle}
         >
           <Icon name="drag-indicator" size={20} />

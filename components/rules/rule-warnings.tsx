@@ -11,13 +11,13 @@ import { isAppWatched } from '@/engine/model/watched-app';
 import { findShadowingRule } from '@/engine/rules/shadowing';
 import { selectIsAppMissing } from '@/hooks/use-app-info';
 import { useColors } from '@/hooks/use-colors';
-import { useActions, useAppState } from '@/hooks/use-runtime';
+import { useActions, useStoreSelector } from '@/hooks/use-runtime';
 import type { AppState } from '@/store/app-state';
 
 export function RuleWarnings({ rule }: { rule: Rule }) {
   const { moveRule } = useActions();
-  const shadowingRule = useAppState((state) => findShadowingRule(state.rules, rule));
-  const scopeWarning = useAppState((state) => findScopeWarning(state, rule));
+  const shadowingRule = useStoreSelector((state) => findShadowingRule(state.rules, rule));
+  const scopeWarning = useStoreSelector((state) => findScopeWarning(state, rule));
   return (
     <>
       {scopeWarning && <Warning message={scopeWarning} />}

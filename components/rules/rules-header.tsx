@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { SPACING } from '@/constants/theme';
 import { useWatchedAppCount } from '@/hooks/use-reply-status';
-import { useActions, useAppState } from '@/hooks/use-runtime';
+import { useActions, useStoreSelector } from '@/hooks/use-runtime';
 
 import { StatusCard } from './status-card';
 
@@ -16,10 +16,10 @@ export function RulesHeader() {
   const router = useRouter();
   const { restartOnboarding } = useActions();
   const hasApps = useWatchedAppCount() > 0;
-  const isSetupUnfinished = useAppState(
+  const isSetupUnfinished = useStoreSelector(
     ({ settings, rules }) => settings.onboardingSkipped && rules.length === 0,
   );
-  const isSortedView = useAppState(
+  const isSortedView = useStoreSelector(
     ({ settings, rules }) => settings.sortMode !== 'manual' && rules.length > 1,
   );
 

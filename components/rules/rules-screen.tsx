@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { SectionLabel } from '@/components/ui/section-text';
 import { RAISED_SHADOW, SPACING } from '@/constants/theme';
 import { sortRules } from '@/engine/rules/rule-list';
-import { useActions, useAppState } from '@/hooks/use-runtime';
+import { useActions, useStoreSelector } from '@/hooks/use-runtime';
 
 import { RuleCard } from './rule-card';
 import { RulesHeader } from './rules-header';
@@ -21,18 +21,18 @@ const FLOATING_BUTTON_CLEARANCE = 88;
 export function RulesScreen() {
   const router = useRouter();
   const { moveRule } = useActions();
-  const rules = useAppState((state) => state.rules);
-  const sortMode = useAppState((state) => state.settings.sortMode);
+  const rules = useStoreSelector((state) => state.rules);
+  const sortMode = useStoreSelector((state) => state.settings.sortMode);
   const hasRules = rules.length > 0;
   const isDraggable = sortMode === 'manual' && rules.length > 1;
-  const addRule = () => router.push('/rule/new');
+  const addRule = () => router.navigate('/rule/new');
 
   const actions = hasRules && (
     <>
       <IconButton
         icon="science"
         label="Try a message"
-        onPress={() => router.push('/try-message')}
+        onPress={() => router.navigate('/try-message')}
       />
       <SortMenu />
     </>
@@ -49,7 +49,7 @@ export function RulesScreen() {
       </EmptyState>
       <SectionLabel>Or start from</SectionLabel>
       <TemplateChips
-        onSelect={(template) => router.push({ pathname: '/rule/new', params: { template } })}
+        onSelect={(template) => router.navigate({ pathname: '/rule/new', params: { template } })}
       />
     </>
   );

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Chip } from '@/components/ui/chip';
 import { type Option, OptionSheet } from '@/components/ui/option-sheet';
 import { SORT_MODES, type SortMode } from '@/engine/model/settings';
-import { useActions, useAppState } from '@/hooks/use-runtime';
+import { useActions, useStoreSelector } from '@/hooks/use-runtime';
 
 const OPTION_BY_MODE: Record<SortMode, Omit<Option<SortMode>, 'value'>> = {
   manual: {
@@ -26,7 +26,7 @@ const OPTION_BY_MODE: Record<SortMode, Omit<Option<SortMode>, 'value'>> = {
 
 export function SortMenu() {
   const { setSortMode } = useActions();
-  const sortMode = useAppState((state) => state.settings.sortMode);
+  const sortMode = useStoreSelector((state) => state.settings.sortMode);
   const [isOpen, setIsOpen] = useState(false);
   const { label } = OPTION_BY_MODE[sortMode];
   return (

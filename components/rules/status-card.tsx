@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { BLOCKER_TEXT } from '@/components/format/blocker';
 import { formatCount, joinParts } from '@/components/format/text';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -11,16 +12,7 @@ import {
   useTodayReplyCount,
   useWatchedAppCount,
 } from '@/hooks/use-reply-status';
-import { useActions, useAppState } from '@/hooks/use-runtime';
-
-export const BLOCKER_TEXT: Record<Blocker, string> = {
-  noAccess: 'Needs notification access',
-  disconnected: 'Waiting for Android to reconnect',
-  storage: 'Some saved data can’t be opened',
-  noApps: 'Choose an app to watch',
-  noRules: 'Add or turn on a rule to start',
-  noRuleInScope: 'No rule covers the apps you watch',
-};
+import { useActions, useStoreSelector } from '@/hooks/use-runtime';
 
 function useStatusText(masterOn: boolean, blocker: Blocker | null) {
   const appCount = useWatchedAppCount();
@@ -36,7 +28,7 @@ function useStatusText(masterOn: boolean, blocker: Blocker | null) {
 
 export function StatusCard() {
   const { setMasterOn } = useActions();
-  const masterOn = useAppState((state) => state.settings.masterOn);
+  const masterOn = useStoreSelector((state) => state.settings.masterOn);
   const blocker = useBlocker();
   const { title, detail } = useStatusText(masterOn, blocker);
   const isReplying = masterOn && !blocker;

@@ -2,12 +2,12 @@ import { describeFilter, describeTiming } from '@/components/format/rule';
 import { joinParts, summarizeList } from '@/components/format/text';
 import type { RuleDraft } from '@/engine/model/rule';
 import { selectAppLabel } from '@/hooks/use-app-info';
-import { useAppState } from '@/hooks/use-runtime';
+import { useStoreSelector } from '@/hooks/use-runtime';
 import { useTime } from '@/hooks/use-time';
 
 /** "Signal and WhatsApp", or "" for no apps. */
 export function useAppSummary(packageNames: string[]): string {
-  return useAppState((state) =>
+  return useStoreSelector((state) =>
     summarizeList(
       packageNames.map((name) => selectAppLabel(state, name)),
       2,

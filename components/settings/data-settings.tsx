@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/card';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
-import { useActions, useAppState } from '@/hooks/use-runtime';
+import { useActions, useStoreSelector } from '@/hooks/use-runtime';
 import { useSnackbar } from '@/hooks/use-snackbar';
 import type { ImportPreview } from '@/store/transfer-actions';
 
@@ -26,7 +26,7 @@ export function DataSettings() {
 function ExportRow() {
   const showSnackbar = useSnackbar();
   const { exportRules } = useActions();
-  const ruleCount = useAppState((state) => state.rules.length);
+  const ruleCount = useStoreSelector((state) => state.rules.length);
 
   function shareRules() {
     if (ruleCount === 0) return showSnackbar('Add a rule first');

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import type { ImportPlan } from '@/engine/transfer/plan-import';
 import { selectIsAppMissing } from '@/hooks/use-app-info';
-import { useActions, useAppState, useServices } from '@/hooks/use-runtime';
+import { useActions, useServices, useStoreSelector } from '@/hooks/use-runtime';
 
 const MAX_NAME_COUNT = 5;
 
@@ -25,7 +25,7 @@ export function ImportSheet({ plan, onClose }: ImportSheetProps) {
   const { applyImport } = useActions();
   const { playHaptic } = useServices();
   const [isImported, setIsImported] = useState(false);
-  const rules = formatCount(plan.additions.length, 'rule');
+  const ruleCountText = formatCount(plan.additions.length, 'rule');
 
   function importRules() {
     void applyImport(plan);
@@ -40,7 +40,7 @@ export function ImportSheet({ plan, onClose }: ImportSheetProps) {
 
   if (isImported) {
     return (
-      <Sheet title={`Imported ${rules}`} onClose={onClose}>
+      <Sheet title={`Imported ${ruleCountText}`} onClose={onClose}>
         <AppText color="textSecondary">
           Imported rules go to the end of your list, so your own rules answer first.
         </AppText>
@@ -52,7 +52,7 @@ export function ImportSheet({ plan, onClose }: ImportSheetProps) {
   return (
     <Sheet title={hasAdditions ? 'Import these rules?' : 'Nothing to import'} onClose={onClose}>
       <PlanSummary plan={plan} />
-      {hasAdditions && <Button label={`Import ${rules}`} onPress={importRules} />}
+      {hasAdditions && <Button label={`Import ${ruleCountText}`} onPress={importRules} />}
       <Button variant="text" label={hasAdditions ? 'Cancel' : 'Done'} onPress={onClose} />
       {plan.invalidRules.length > 0 && (
         <Card>
@@ -75,7 +75,7 @@ function PlanSummary({ plan }: { plan: ImportPlan }) {
   const renames = additions
     .filter(({ draft, originalName }) => draft.name !== originalName)
     .map(({ draft, originalName }) => `“${originalName}” becomes “${draft.name}”`);
-  const missingAppCount = useAppState(
+  const missingAppCount = useStoreSelector(
     (state) =>
       additions.filter(({ draft }) =>
         draft.appScope.some((name) => selectIsAppMissing(state, name)),

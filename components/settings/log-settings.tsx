@@ -2,15 +2,18 @@ import { useState } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
+import { formatCount } from '@/components/format/text';
 import { AppText } from '@/components/ui/app-text';
 import { RowGroup } from '@/components/ui/card';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Icon } from '@/components/ui/icon';
 import { ListRow, SwitchRow } from '@/components/ui/list-row';
 import { Select } from '@/components/ui/select';
+import { MAX_LOG_ENTRY_COUNT, MAX_STORED_BYTES, PREVIEW_LENGTH } from '@/engine/limits';
 import { LOG_RETENTION_DAYS, type LogRetentionDays } from '@/engine/model/settings';
-import { useActions, useAppState } from '@/hooks/use-runtime';
+import { useActions, useStoreSelector } from '@/hooks/use-runtime';
 
+const MAX_EVENTS_TEXT = formatCount(MAX_LOG_ENTRY_COUNT, 'event');
 const formatRetention = (days: LogRetentionDays) => (days === 0 ? 'Off' : `${days} days`);
 const RETENTION_OPTIONS = LOG_RETENTION_DAYS.map((value) => ({
   value,
@@ -28,7 +31,7 @@ export function LogSettings() {
 
 function RetentionRow() {
   const { setLogRetention } = useActions();
-  const days = useAppState((state) => state.settings.logRetentionDays);
+  const days = useStoreSelector((state) => state.settings.logRetentionDays);
   const [shorterDays, setShorterDays] = useState<LogRetentionDays | null>(null);
   const isTurningOff = shorterDays === 0;
 
@@ -41,7 +44,7 @@ function RetentionRow() {
   return (
     <>
       <Select
-        label="Keep the log for, up to 2,000 events"
+        label={`Keep the log for, up to ${MAX_EVENTS_TEXT}`}
         options={RETENTION_OPTIONS}
         selectedValue={shorterDays ?? days}
         onSelect={(newDays) =>
@@ -51,7 +54,7 @@ function RetentionRow() {
         <ListRow
           icon="history"
           title="Keep for"
-          subtitle="Up to 2,000 events or 900 KB"
+          subtitle={`Up to ${MAX_EVENTS_TEXT} or ${MAX_STORED_BYTES / 1000} KB`}
           trailing={value}
         />
       </Select>
@@ -74,14 +77,14 @@ function RetentionRow() {
 
 function PreviewRow() {
   const { setStorePreview } = useActions();
-  const storePreview = useAppState((state) => state.settings.storePreview);
+  const storePreview = useStoreSelector((state) => state.settings.storePreview);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <SwitchRow
         icon="visibility"
         title="Store message preview"
-        subtitle="The first 80 characters"
+        subtitle={`The first ${PREVIEW_LENGTH} characters`}
         value={storePreview}
         onChange={(isOn) => (isOn ? setStorePreview(true) : setIsConfirming(true))}
       />

@@ -2,15 +2,15 @@ import { ScrollView } from 'react-native';
 
 import { useRouter } from 'expo-router';
 
+import { BLOCKER_TEXT } from '@/components/format/blocker';
 import { formatCount } from '@/components/format/text';
-import { BLOCKER_TEXT } from '@/components/rules/status-card';
 import { TabScreen } from '@/components/shell/screen';
 import { RowGroup } from '@/components/ui/card';
 import { ListRow, SwitchRow } from '@/components/ui/list-row';
 import { Footnote, SectionLabel } from '@/components/ui/section-text';
 import { PAGE_PADDING } from '@/constants/theme';
 import { useBlocker } from '@/hooks/use-reply-status';
-import { useActions, useAppState } from '@/hooks/use-runtime';
+import { useActions, useStoreSelector } from '@/hooks/use-runtime';
 import { useSystemSettings } from '@/hooks/use-system-settings';
 import type { AppState } from '@/store/app-state';
 
@@ -40,9 +40,9 @@ function ReplySettings() {
   const { setMasterOn } = useActions();
   const { openAccessSettings } = useSystemSettings();
   const blocker = useBlocker();
-  const masterOn = useAppState((state) => state.settings.masterOn);
-  const excludedCount = useAppState((state) => state.settings.excludedConversations.length);
-  const accessText = useAppState(describeAccess);
+  const masterOn = useStoreSelector((state) => state.settings.masterOn);
+  const excludedCount = useStoreSelector((state) => state.settings.excludedConversations.length);
+  const accessText = useStoreSelector(describeAccess);
   const onText = blocker ? BLOCKER_TEXT[blocker] : 'On';
 
   return (
@@ -67,7 +67,7 @@ function ReplySettings() {
         title="Never reply to"
         subtitle={excludedCount === 0 ? 'No chats' : formatCount(excludedCount, 'chat')}
         trailingIcon="chevron-right"
-        onPress={() => router.push('/never-reply')}
+        onPress={() => router.navigate('/never-reply')}
       />
     </RowGroup>
   );

@@ -8,7 +8,7 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { SPACING } from '@/constants/theme';
 import type { StorageKey } from '@/engine/model/settings';
-import { useActions, useAppState } from '@/hooks/use-runtime';
+import { useActions, useStoreSelector } from '@/hooks/use-runtime';
 
 const NAME_BY_KEY: Record<StorageKey, string> = {
   rules: 'rules',
@@ -25,7 +25,7 @@ function describeKeys(keys: StorageKey[]): string {
 export function WriteFailureNotice() {
   const { retryStorage } = useActions();
   // With an unreadable key, `ReadFailureNotice` gives the cause and the remedy.
-  const hasWriteFailed = useAppState(
+  const hasWriteFailed = useStoreSelector(
     (state) => state.hasWriteFailed && state.unreadableKeys.length === 0,
   );
   if (!hasWriteFailed) return null;
@@ -43,7 +43,7 @@ export function WriteFailureNotice() {
 
 export function ReadFailureNotice() {
   const { retryStorage, discardUnreadableData } = useActions();
-  const unreadableKeys = useAppState((state) => state.unreadableKeys);
+  const unreadableKeys = useStoreSelector((state) => state.unreadableKeys);
   const [isConfirming, setIsConfirming] = useState(false);
   if (unreadableKeys.length === 0) return null;
 
@@ -72,7 +72,7 @@ export function ReadFailureNotice() {
 }
 
 export function CorruptionNotice() {
-  const corruptKeys = useAppState((state) => state.settings.corruptKeys);
+  const corruptKeys = useStoreSelector((state) => state.settings.corruptKeys);
   if (corruptKeys.length === 0) return null;
   const advice = corruptKeys.includes('settings')
     ? 'Replies are stopped until you finish or skip these steps.'

@@ -2,21 +2,18 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { IconName } from '@/components/ui/icon';
-import type { RuleDraft, Schedule } from '@/engine/model/rule';
+import { OFFICE_HOURS } from '@/constants/office-hours';
+import type { RuleDraft } from '@/engine/model/rule';
 
 export interface Template {
   id: string;
   name: string;
   description: string;
   icon: IconName;
+  /** If set, the rule is limited to one watched app, and this asks which. */
+  appQuestion?: string;
   createFields: (now: number) => Partial<RuleDraft>;
 }
-
-export const OFFICE_HOURS: Omit<Schedule, 'mode'> = {
-  weekdays: [1, 2, 3, 4, 5],
-  startTime: '09:00',
-  endTime: '17:00',
-};
 
 /** A template can be saved unedited, so no reply states a price, a time or a date. */
 export const TEMPLATES: Template[] = [
@@ -72,6 +69,7 @@ export const TEMPLATES: Template[] = [
     name: 'Moved to another app',
     description: 'Tells each person once',
     icon: 'exit-to-app',
+    appQuestion: 'Which app have you left?',
     createFields: () => ({
       matchType: 'all',
       reply: 'I no longer check {app}. Please reach me another way.',

@@ -2,6 +2,8 @@ import { useState } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
+import { useRouter } from 'expo-router';
+
 import { combineDateAndTime, formatDate, formatTime } from '@/components/format/time';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { OptionSheet } from '@/components/ui/option-sheet';
@@ -9,7 +11,7 @@ import { TextField } from '@/components/ui/text-field';
 import { SAMPLE_SENDER } from '@/constants/sample';
 import { SPACING } from '@/constants/theme';
 import { findApp } from '@/engine/model/watched-app';
-import { useAppState, useServices } from '@/hooks/use-runtime';
+import { useServices, useStoreSelector } from '@/hooks/use-runtime';
 import { useTime } from '@/hooks/use-time';
 
 import type { SampleContext } from './sample';
@@ -52,10 +54,12 @@ export function SampleControls({ context, onChange }: SampleControlsProps) {
 }
 
 function AppChip({ context, onChange }: SampleControlsProps) {
-  const apps = useAppState((state) => state.watchedApps);
+  const router = useRouter();
+  const apps = useStoreSelector((state) => state.watchedApps);
   const [isOpen, setIsOpen] = useState(false);
   const app = findApp(apps, context.packageName);
-  if (!app) return null;
+  if (!app)
+    return <Chip icon="apps" label="Choose an app" onPress={() => router.dismissTo('/apps')} />;
   return (
     <>
       <Chip

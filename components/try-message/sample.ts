@@ -34,9 +34,12 @@ export function runTrial(
     postedAt: time,
   };
   const environment = { now: time, isDoNotDisturbOn, getElapsedMs };
+  // At an earlier `time`, the later replies had not been sent.
+  const cooldowns = state.cooldowns.filter((mark) => Date.parse(mark.lastReplyAt) <= time);
+  const stateAtTime = { ...state, cooldowns };
   return {
     text,
-    decision: decideReply(notification, state, environment),
-    verdicts: evaluateAllRules(notification, state, environment),
+    decision: decideReply(notification, stateAtTime, environment),
+    verdicts: evaluateAllRules(notification, stateAtTime, environment),
   };
 }

@@ -14,17 +14,15 @@ import { SectionedList } from '@/components/ui/sectioned-list';
 import { TextField } from '@/components/ui/text-field';
 import { MAX_SAMPLE_LENGTH, SAMPLE_SENDER } from '@/constants/sample';
 import { SPACING } from '@/constants/theme';
-import { useAppState, useServices } from '@/hooks/use-runtime';
-import { useTime } from '@/hooks/use-time';
+import { useServices, useStoreSelector } from '@/hooks/use-runtime';
 
 import { type SampleContext, type Trial, runTrial } from './sample';
 import { SampleControls } from './sample-controls';
 import { VerdictRow } from './verdict-row';
 
 export function TryMessageScreen() {
-  const { now } = useTime();
   const { clock, listener } = useServices();
-  const state = useAppState(
+  const state = useStoreSelector(
     useShallow(({ settings, rules, watchedApps, cooldowns }) => ({
       settings,
       rules,
@@ -32,7 +30,7 @@ export function TryMessageScreen() {
       cooldowns,
     })),
   );
-  const [text, setText] = useState<string | null>(null);
+  const [message, setMessage] = useState<{ text: string; sentAt: number } | null>(null);
   const [context, setContext] = useState<SampleContext>(() => ({
     packageName:
       (state.watchedApps.find((app) => app.watched) ?? state.watchedApps[0])?.packageName ?? '',
@@ -42,12 +40,15 @@ export function TryMessageScreen() {
     time: null,
   }));
 
-  const completeContext = {
-    ...context,
-    conversationTitle: context.conversationTitle.trim() || SAMPLE_SENDER,
-    time: context.time ?? now,
-  };
-  const trial = text === null ? null : runTrial(text, completeContext, state, clock.getElapsedMs);
+  const conversationTitle = context.conversationTitle.trim() || SAMPLE_SENDER;
+  const trial =
+    message &&
+    runTrial(
+      message.text,
+      { ...context, conversationTitle, time: context.time ?? message.sentAt },
+      state,
+      clock.getElapsedMs,
+    );
 
   const header = (
     <>
@@ -68,7 +69,10 @@ export function TryMessageScreen() {
     </>
   );
   return (
-    <StackScreen title="Try a message" footer={<Composer onSubmit={setText} />}>
+    <StackScreen
+      title="Try a message"
+      footer={<Composer onSubmit={(text) => setMessage({ text, sentAt: clock.now() })} />}
+    >
       <SectionedList
         sections={[{ title: 'Each rule, in order', items: trial?.verdicts ?? [] }]}
         getKey={({ rule }) => rule.id}

@@ -56,18 +56,24 @@ export function TextField(props: TextFieldProps) {
         />
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {error !== undefined && <ErrorText>{error}</ErrorText>}
-      {limit !== undefined && (
+      {(error !== undefined || limit !== undefined) && (
         <View style={styles.footer}>
+          {error !== undefined && (
+            <View style={accessory ? styles.ownLine : styles.sharedLine}>
+              <ErrorText>{error}</ErrorText>
+            </View>
+          )}
           {accessory}
-          <AppText
-            aria-label={`${length} of ${limit} characters`}
-            variant="caption"
-            color={length > limit ? 'error' : 'textSecondary'}
-            style={[styles.counter, styles.inset]}
-          >
-            {length} / {limit}
-          </AppText>
+          {limit !== undefined && (
+            <AppText
+              aria-label={`${length} of ${limit} characters`}
+              variant="caption"
+              color={length > limit ? 'error' : 'textSecondary'}
+              style={[styles.counter, styles.inset]}
+            >
+              {length} / {limit}
+            </AppText>
+          )}
         </View>
       )}
     </View>
@@ -90,5 +96,7 @@ const styles = StyleSheet.create({
   },
   multiline: { minHeight: 76, maxHeight: 200, verticalAlign: 'top' },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  ownLine: { width: '100%' },
+  sharedLine: { flexGrow: 1, flexBasis: 200 },
   counter: { marginStart: 'auto' },
 });

@@ -26,6 +26,10 @@
       textarea {
         outline: none;
       }
+      /* A multiline field grows with its text, as on Android. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -13,7 +13,7 @@ import { type SystemScreen, createSimulatorStore } from './simulator-state';
 
 const MAX_MESSAGE_COUNT = 200;
 
-/** Plays Android's part: it owns the fakes, and outlives each app process that it hands them to. */
+/** Simulates Android: it owns the fakes, and outlives each app process that it hands them to. */
 export class SimulatedPhone {
   readonly store = createSimulatorStore();
   readonly fakes = new FakeServices();

@@ -10,9 +10,9 @@ export function usePhoneTime(phone: SimulatedPhone): number {
   const clockOffsetMs = useStore(phone.store, (state) => state.clockOffsetMs);
   const [realTime, setRealTime] = useState(Date.now);
   useEffect(() => {
-    const tick = () => setRealTime(Date.now());
-    const interval = setInterval(tick, 10 * SECOND_MS);
-    const unsubscribe = phone.store.subscribe(tick);
+    const updateTime = () => setRealTime(Date.now());
+    const interval = setInterval(updateTime, 10 * SECOND_MS);
+    const unsubscribe = phone.store.subscribe(updateTime);
     return () => {
       clearInterval(interval);
       unsubscribe();

@@ -56,10 +56,10 @@ export function moveRule(rules: Rule[], ruleId: string, targetIndex: number): Ru
 /** Returns the message for the limit that `rules` passes, or null. */
 export function findCapacityError(rules: Rule[]): string | null {
   if (rules.length > MAX_RULE_COUNT) {
-    return 'Awaynote holds up to 1,000 rules. Delete some to make room.';
+    return `Awaynote holds up to ${MAX_RULE_COUNT.toLocaleString('en')} rules. Delete some to make room.`;
   }
   if (rules.reduce((byteCount, rule) => byteCount + measureWidest(rule), 1) > MAX_STORED_BYTES) {
-    return 'Your rules would take more than 900 KB. Delete some, or shorten their replies.';
+    return `Your rules would take more than ${MAX_STORED_BYTES / 1000} KB. Delete some, or shorten their replies.`;
   }
   return null;
 }

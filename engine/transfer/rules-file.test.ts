@@ -118,7 +118,11 @@ describe('an unusable file', () => {
     ['headed by a comment', `// My rules\n${CLEAN_TEXT}`, /text before and after/],
     ['CSV', 'name,reply\nAway,Later', /isn’t an Awaynote rules file/],
     ['from another app', '{"app": "other", "rules": []}', /isn’t an Awaynote rules file/],
-    ['a list of other things', '[{"name": "Sam", "phone": "555"}]', /isn’t an Awaynote rules file/],
+    [
+      'a list of other records',
+      '[{"name": "Sam", "phone": "555"}]',
+      /isn’t an Awaynote rules file/,
+    ],
     ['from a newer version', '{"app": "awaynote", "version": 2, "items": []}', /newer Awaynote/],
     ['without rules', '[]', /no rules/],
     ['over 1,000 rules', JSON.stringify(Array(1001).fill(RULE)), /1,000/],

@@ -57,7 +57,9 @@ export function parseRulesFile(text: string): RulesFile {
   const items = extractItems(parseJson(text));
   if (items.length === 0) throw new RulesFileError('This file has no rules in it.');
   if (items.length > MAX_RULE_COUNT) {
-    throw new RulesFileError('This file has more than 1,000 rules, the most Awaynote holds.');
+    throw new RulesFileError(
+      `This file has more than ${MAX_RULE_COUNT.toLocaleString('en')} rules, the most Awaynote holds.`,
+    );
   }
 
   const records = items.map(coerceRule);

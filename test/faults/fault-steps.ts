@@ -4,7 +4,7 @@ import { LOG_RETENTION_DAYS, STORAGE_KEYS } from '@/engine/model/settings';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/engine/time';
 
 /** The first app starts watched, and the second is not yet discovered. */
-export const PACKAGE_NAMES = ['com.example.chat', 'com.example.other'] as const;
+const PACKAGE_NAMES = ['com.example.chat', 'com.example.other'] as const;
 
 type ValueOf<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 

@@ -18,6 +18,7 @@ import {
   openTab,
   pressButton,
   pressRadio,
+  toggleSwitch,
 } from '@/test/user-actions';
 
 const RULES = buildRules({ name: 'Free', trigger: 'free' });
@@ -169,9 +170,15 @@ describe('"Never reply"', () => {
     const services = await renderActivity({ settings: { excludedConversations } });
     await openTab('Settings');
     await pressButton('Never reply to, 1 chat');
-    await pressButton('Allow replies to Sam R');
+    await toggleSwitch(/^Sam R/);
     await deliverMessage(services);
-    expect(screen.getByText('No chats are left out')).toBeOnTheScreen();
+    expect(screen.getByRole('switch', { name: /^Sam R/ })).not.toBeChecked();
     expect(getReplyTexts(services)).toEqual(['Reply 1']);
   });
+});
+
+it('offers a new rule for a message that came outside the hours of another rule', async () => {
+  await renderActivity({ log: [buildLogEntry({ reason: 'outsideSchedule', ruleId: 'rule-1' })] });
+  await pressButton(/^Sam R/);
+  expect(screen.getByRole('button', { name: 'Make a rule from this message' })).toBeOnTheScreen();
 });

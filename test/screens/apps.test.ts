@@ -9,7 +9,7 @@ import {
   getReplyTexts,
 } from '@/test/builders';
 import { deliverMessage, renderApp } from '@/test/render-app';
-import { enterText, pressButton, toggleSwitch } from '@/test/user-actions';
+import { enterText, openTab, pressButton, toggleSwitch } from '@/test/user-actions';
 
 function renderApps(data: SeedData = {}) {
   const services = buildServices(data);
@@ -69,4 +69,18 @@ it('lists the apps again after a failure', async () => {
   await renderApp(services, '/apps');
   await pressButton(/^Couldn’t list your apps/);
   expect(screen.getByRole('switch', { name: /^WhatsApp/ })).toBeOnTheScreen();
+});
+
+it('keeps a toggled app in its section, so that a second tap hits the same app', async () => {
+  await renderApps();
+  await toggleSwitch(/^Chat/);
+  expect(screen.queryByText('Not watched')).toBeNull();
+});
+
+it('moves a toggled app to its new section on the next visit', async () => {
+  await renderApps();
+  await toggleSwitch(/^Chat/);
+  await openTab('Rules');
+  await openTab('Apps');
+  expect(screen.getByText('Not watched')).toBeOnTheScreen();
 });

@@ -3,13 +3,20 @@ import { screen } from '@testing-library/react-native';
 import { TEMPLATES } from '@/components/templates/templates';
 import type { Rule } from '@/engine/model/rule';
 import { HOUR_MS } from '@/engine/time';
-import { buildLogEntry, buildRules, buildServices, getReplyTexts } from '@/test/builders';
+import {
+  buildLogEntry,
+  buildRules,
+  buildServices,
+  buildWatchedApp,
+  getReplyTexts,
+} from '@/test/builders';
 import { deliverMessage, renderApp } from '@/test/render-app';
 import {
   enterText,
   getRuleNames,
   pressButton,
   pressRadio,
+  selectOption,
   toggleCheckbox,
 } from '@/test/user-actions';
 
@@ -35,6 +42,17 @@ describe('a template', () => {
     await pressButton('Templates');
     await pressButton(/^On holiday/);
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('On holiday');
+  });
+
+  it('for a move answers only in the app that the owner has left', async () => {
+    const otherApp = buildWatchedApp({ packageName: 'org.example.post', label: 'Post' });
+    const services = buildServices({ watchedApps: [buildWatchedApp(), otherApp] });
+    await renderApp(services, '/rule/new?template=moved');
+    await pressButton('Chat');
+    await pressButton('Save rule');
+    await deliverMessage(services, { packageName: otherApp.packageName, key: 'other' });
+    await deliverMessage(services);
+    expect(getReplyTexts(services)).toEqual([expect.stringContaining('no longer check Chat')]);
   });
 
   it('gets a unique name when it is used a second time', async () => {
@@ -98,4 +116,19 @@ describe('a condition', () => {
     await toggleCheckbox('Chat');
     expect(screen.getByRole('checkbox', { name: 'All watched apps' })).not.toBeChecked();
   });
+});
+
+it('says on Save that an earlier rule always answers first', async () => {
+  await renderApp(
+    buildServices({ rules: buildRules({ matchType: 'all' }) }),
+    '/rule/new?template=prices',
+  );
+  await pressButton('Save rule');
+  expect(screen.getByText(/^Saved, but “Rule 1” answers first/)).toBeOnTheScreen();
+});
+
+it('warns before a match type drops the alternative triggers', async () => {
+  await openSection('Matching', { extraTriggers: ['available'] });
+  await selectOption(/^Match type/, 'Matches a pattern (regex)');
+  expect(screen.getByText('Saving removes 1 alternative trigger')).toBeOnTheScreen();
 });

@@ -70,7 +70,7 @@ describe('the status card', () => {
     [
       'the only rule has expired',
       { rules: buildRules({ trigger: 'a', expiresAt: toIsoString(SAMPLE_TIME - 1) }) },
-      'Add or turn on a rule to start',
+      'Your rules are past their end date',
     ],
     [
       'no rule covers a watched app',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Rule } from '@/engine/model/rule';
-import { SECOND_MS } from '@/engine/time';
+import { HOUR_MS, SECOND_MS } from '@/engine/time';
 import { buildRules, buildServices } from '@/test/builders';
 import { deliverMessage, renderApp } from '@/test/render-app';
 import { enterText, pressButton, toggleCheckbox } from '@/test/user-actions';
@@ -71,5 +71,14 @@ it('evaluates a schedule at the picked time', async () => {
   expect(screen.getByText('Matches, but not at this time')).toBeOnTheScreen();
   dateTimePicker.nextValue = new Date(2026, 5, 1, 10, 0);
   await pressButton('Time: Now');
+  expect(screen.getByText('Answers this message')).toBeOnTheScreen();
+});
+
+it('ignores a reply that was sent after the picked time', async () => {
+  const services = await openScreen({ trigger: 'free' });
+  await deliverMessage(services, { conversationTitle: 'Sam Rivera' });
+  services.dateTimePicker.nextValue = new Date(services.clock.now() - HOUR_MS);
+  await pressButton('Time: Now');
+  await submitSample('Are you free?');
   expect(screen.getByText('Answers this message')).toBeOnTheScreen();
 });

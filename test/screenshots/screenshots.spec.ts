@@ -1,10 +1,21 @@
+import { copyFileSync } from 'node:fs';
+
 import { test } from '@/test/e2e/fixtures';
 
-import { TOURS } from './tours';
+import { DATA_TOURS } from './data-tours';
+import { RULE_TOURS } from './rule-tours';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const ANIMATION_MS = 900;
 const HIDE_REFRESH_INDICATOR = '.__expo_fast_refresh { display: none !important }';
+
+/** The screenshots that the README and the user guide show. */
+const DOCUMENTATION_IMAGES: Record<string, string> = {
+  'light/rules-list': 'docs/images/rules.png',
+  'light/editor-fuzzy': 'docs/images/editor.png',
+  'light/editor-when': 'docs/images/when.png',
+  'dark/activity-no-match': 'docs/images/activity.png',
+};
 
 const VARIANTS = [
   { name: 'light', colorScheme: 'light', width: 390, fontScale: 1 },
@@ -37,14 +48,16 @@ for (const { name: variant, colorScheme, width, fontScale } of VARIANTS) {
   test.describe(variant, () => {
     test.use({ colorScheme, viewport: { width, height: 844 }, deviceScaleFactor: 2 });
 
-    for (const [tourName, tour] of Object.entries(TOURS)) {
+    for (const [tourName, tour] of Object.entries({ ...RULE_TOURS, ...DATA_TOURS })) {
       test(tourName, async ({ preview, page }) => {
         await page.addInitScript(scaleFonts, fontScale);
         await preview.start(tour);
         await tour.visit(preview, async (stateName) => {
           await page.waitForTimeout(ANIMATION_MS);
-          const path = `${OUTPUT_DIRECTORY}/${variant}/${tourName}-${stateName}.png`;
+          const name = `${variant}/${tourName}-${stateName}`;
+          const path = `${OUTPUT_DIRECTORY}/${name}.png`;
           await page.getByTestId('phone').screenshot({ path, style: HIDE_REFRESH_INDICATOR });
+          if (DOCUMENTATION_IMAGES[name]) copyFileSync(path, DOCUMENTATION_IMAGES[name]);
         });
       });
     }
